@@ -1,0 +1,50 @@
+import {
+  type ComparedValues,
+  type DocumentCheck,
+  hasSameComparedValues,
+} from "@/domain/schemas/documentCheck";
+
+export interface DocumentEvaluation {
+  /** The mismatches that no later match supersedes. */
+  openMismatches: DocumentCheck[];
+  /** The matches that compared the record's current values. */
+  currentMatches: DocumentCheck[];
+}
+
+function isSuperseded(
+  mismatch: DocumentCheck,
+  laterMatch: DocumentCheck,
+  currentValues: ComparedValues
+): boolean {
+  const isConcurrent =
+    mismatch.deviceId !== laterMatch.deviceId && mismatch.passengerVersion > laterMatch.baseVersion;
+  if (isConcurrent) {
+    return false;
+  }
+  if (mismatch.method === "nfc" && laterMatch.method === "mrz") {
+    // The comparison with currentValues reopens the mismatch when the record is edited away and back.
+    return [laterMatch.comparedValues, currentValues].every(
+      (values) => !hasSameComparedValues(mismatch.comparedValues, values)
+    );
+  }
+  return true;
+}
+
+/** Selects the checks that count for `currentValues`. `documentChecks` must be in the order of application. */
+export function evaluateDocumentChecks(
+  documentChecks: readonly DocumentCheck[],
+  currentValues: ComparedValues
+): DocumentEvaluation {
+  let openMismatches: DocumentCheck[] = [];
+  for (const check of documentChecks) {
+    if (check.result === "mismatch") {
+      openMismatches.push(check);
+    } else {
+      openMismatches = openMismatches.filter((mismatch) => !isSuperseded(mismatch, check, currentValues));
+    }
+  }
+  const currentMatches = documentChecks.filter(
+    (check) => check.result === "match" && hasSameComparedValues(check.comparedValues, currentValues)
+  );
+  return { openMismatches, currentMatches };
+}
