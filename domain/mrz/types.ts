@@ -23,3 +23,12 @@ export interface AccessKey {
   birthDate: string;
   docExpiry: string;
 }
+
+export type CheckDigitName = "docNumber" | "birthDate" | "docExpiry" | "composite";
+
+export type MrzParseResult =
+  | { valid: true; fields: MrzFields }
+  /** The input is not two lines of 44 characters from `A-Z`, `0-9` and `<`. */
+  | { valid: false; error: "format" }
+  | { valid: false; error: "checkDigit"; failedCheckDigits: CheckDigitName[] }
+  | { valid: false; error: "invalidField"; invalidFields: (keyof MrzFields)[] };
