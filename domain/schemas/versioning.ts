@@ -7,7 +7,7 @@ export type DeviceVersions = z.infer<typeof deviceVersionsSchema>;
 /** The members that voyages and passengers carry so that concurrent changes can be merged. */
 export const versionedRecordSchema = z.object({
   id: z.string(),
-  /** Assigned by the server. On a device it is 0 until the server's copy has been pulled. */
+  /** Incremented by every change. On a device it also counts the queued changes. */
   version: z.number(),
   updatedAt: z.string(),
   deleted: z.boolean(),

@@ -1,0 +1,14 @@
+import type { Services } from "@/commands/createServices";
+
+/** Resolves when the current sync has finished. Its result is in the sync store. */
+export function forceSync({ syncEngine, syncScheduler }: Services): Promise<void> {
+  syncScheduler.requestFullSync();
+  return syncEngine.waitUntilIdle();
+}
+
+export function setOpenVoyage({ syncScheduler, syncStore }: Services, openVoyageId: string | null): void {
+  syncStore.setState({ openVoyageId });
+  if (openVoyageId !== null) {
+    syncScheduler.requestSync();
+  }
+}

@@ -1,0 +1,19 @@
+import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+export type Appearance = "system" | "light" | "dark";
+
+export interface Preferences {
+  appearance: Appearance;
+}
+
+export type PreferenceStore = StoreApi<Preferences>;
+
+export function createPreferenceStore(storage: StateStorage): PreferenceStore {
+  return createStore(
+    persist((): Preferences => ({ appearance: "system" }), {
+      name: "preferences",
+      storage: createJSONStorage(() => storage),
+    })
+  );
+}
