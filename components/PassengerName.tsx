@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+import { AppText } from "@/components/AppText";
+import { formatListName, type PassengerNames } from "@/formatting/passengers";
+
+/** "Åkesson, Maja Linnea", with the surname in bold. */
+export function PassengerName({ names }: { names: PassengerNames }): ReactNode {
+  const surname = names.surname ?? "";
+  return (
+    <AppText numberOfLines={2}>
+      <AppText font="bold">{surname}</AppText>
+      {formatListName(names).slice(surname.length)}
+    </AppText>
+  );
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactNode, useState } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { signIn } from "@/commands/sessionCommands";
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { PasswordField } from "@/components/form/PasswordField";
+import { TextField } from "@/components/form/TextField";
+import { Icon } from "@/components/Icon";
+import { SessionEndBanner } from "@/components/signIn/SessionEndBanner";
+import { CONTENT_COLUMN, ICON_SIZE, SPACING } from "@/constants/layout";
+import { loginRequestSchema } from "@/domain/schemas/api";
+import { describeError } from "@/hooks/describeError";
+import { useCommand } from "@/hooks/useCommand";
+import { OFFLINE_ACCESS_HOURS } from "@/sync/createSessionManager";
+import { ApiError } from "@/sync/errors";
+
+const ERROR_MESSAGES: Record<string, string> = {
+  invalidCredentials: "Wrong e-mail or password",
+  tooManyAttempts: "Too many attempts. Wait a few minutes and try again.",
+};
+
+function describeSignInError(error: unknown): string {
+  return (error instanceof ApiError && ERROR_MESSAGES[error.code]) || describeError(error);
+}
+
+export function SignInForm(): ReactNode {
+  const form = useForm({
+    resolver: zodResolver(loginRequestSchema),
+    defaultValues: { email: "", password: "" },
+  });
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const signInCommand = useCommand(signIn, {
+    onError: (error) => setErrorMessage(describeSignInError(error)),
+  });
+
+  const submitForm = form.handleSubmit((credentials) => {
+    setErrorMessage(null);
+    return signInCommand.run(credentials);
+  });
+
+  return (
+    <View style={styles.form}>
+      <AppText role="heading" variant="title">
+        Staff sign-in
+      </AppText>
+      <SessionEndBanner />
+      <FormProvider {...form}>
+        <TextField
+          name="email"
+          label="E-mail"
+          icon="mail-outline"
+          placeholder="name@company.com"
+          inputMode="email"
+          autoComplete="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <PasswordField
+          name="password"
+          label="Password"
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+      </FormProvider>
+      {errorMessage ? <Banner tone="red" icon="alert-circle" title={errorMessage} /> : null}
+      <Button label="Sign in" isBusy={signInCommand.isRunning} onPress={submitForm} />
+      <View style={styles.footnote}>
+        <Icon name="cloud-offline-outline" size={ICON_SIZE.sm} />
+        <AppText variant="caption" color="secondaryText" style={styles.footnoteText}>
+          Works offline for {OFFLINE_ACCESS_HOURS} hours after you sign in
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { ...CONTENT_COLUMN, gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg },
+  footnote: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACING.sm },
+  footnoteText: { flexShrink: 1 },
+});
