@@ -1,0 +1,15 @@
+import { Directory, Paths } from "expo-file-system";
+import type { TemporaryFiles } from "@/adapters/interfaces/storage";
+
+/** The cache directories of expo-camera, expo-print and expo-document-picker. */
+const DIRECTORY_NAMES = ["Camera", "Print", "DocumentPicker"];
+
+export const temporaryFiles: TemporaryFiles = {
+  deleteAll() {
+    for (const directory of DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))) {
+      if (directory.exists) {
+        directory.delete();
+      }
+    }
+  },
+};

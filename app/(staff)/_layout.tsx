@@ -1,0 +1,27 @@
+import { type NativeStackNavigationOptions, Stack, useGlobalSearchParams } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { setOpenVoyage } from "@/commands/syncCommands";
+import { useServices } from "@/hooks/useServices";
+import { useIsSignedIn } from "@/hooks/useSession";
+
+export const unstable_settings = { anchor: "(tabs)" };
+
+/** The last path segments of tasks. They slide up, and have no back gesture that a signature stroke could trigger. */
+const TASK_SEGMENTS = ["new", "edit", "scan", "type-mrz", "chip", "signature", "import", "password"];
+
+function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  const isTask = TASK_SEGMENTS.some((segment) => route.name.split("/").at(-1) === segment);
+  return isTask
+    ? { headerShown: false, animation: "slide_from_bottom", animationDuration: 250, gestureEnabled: false }
+    : { headerShown: false };
+}
+
+export default function StaffLayout(): ReactNode {
+  const services = useServices();
+  const isSignedIn = useIsSignedIn();
+  const { voyageId = null } = useGlobalSearchParams<{ voyageId?: string }>();
+
+  useEffect(() => setOpenVoyage(services, voyageId), [services, voyageId]);
+
+  return isSignedIn ? <Stack screenOptions={getScreenOptions} /> : null;
+}

@@ -1,0 +1,30 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>Pierside</title>
+    <style>
+    html,
+    body,
+    #root {
+      height: 100%;
+    }
+    body {
+      overflow: hidden;
+    }
+    #root {
+      display: flex;
+    }
+    /* Devices draw no focus ring, and the app draws its own focus border. */
+    input,
+    textarea,
+    [tabindex="-1"] {
+      outline: none;
+    }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
