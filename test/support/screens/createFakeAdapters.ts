@@ -1,0 +1,27 @@
+import { AxiosError } from "axios";
+import type { Adapters } from "@/adapters/interfaces/adapters";
+import { createFakeCoreAdapters, type FakeCoreAdapters } from "@/test/support/device/createFakeCoreAdapters";
+import { FakeDatePicker, FakeSignaturePad } from "@/test/support/screens/fakeControls";
+
+/** Maps "METHOD /path" to a response. Any other request fails as if the device were offline. */
+export type FakeResponses = Record<string, { status: number; data: unknown }>;
+
+export type FakeAdapters = Adapters & FakeCoreAdapters;
+
+/** Every function of the UI adapters is a Jest mock. Confirmations are accepted by default. */
+export function createFakeAdapters(responses: FakeResponses): FakeAdapters {
+  const sendRequest = jest.fn((config) => {
+    const response = responses[`${config.method.toUpperCase()} ${config.url}`];
+    return response
+      ? Promise.resolve({ ...response, statusText: "", headers: {}, config })
+      : Promise.reject(new AxiosError("Network Error", AxiosError.ERR_NETWORK));
+  });
+  return {
+    ...createFakeCoreAdapters({ baseUrl: "https://api.example.com", sendRequest }),
+    dialogs: { requestConfirmation: jest.fn().mockResolvedValue(true), showMessage: jest.fn() },
+    haptics: { playFeedback: jest.fn() },
+    systemAppearance: { setAppearance: jest.fn() },
+    DatePicker: FakeDatePicker,
+    SignaturePad: FakeSignaturePad,
+  };
+}
