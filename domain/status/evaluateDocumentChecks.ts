@@ -7,7 +7,7 @@ import {
 export interface DocumentEvaluation {
   /** The mismatches that no later match supersedes. */
   openMismatches: DocumentCheck[];
-  /** The matches that compared the record's current values. */
+  /** The matches that compared the record's current values, unless their latest check is a mismatch. */
   currentMatches: DocumentCheck[];
 }
 
@@ -43,8 +43,10 @@ export function evaluateDocumentChecks(
       openMismatches = openMismatches.filter((mismatch) => !isSuperseded(mismatch, check, currentValues));
     }
   }
-  const currentMatches = documentChecks.filter(
-    (check) => check.result === "match" && hasSameComparedValues(check.comparedValues, currentValues)
+  const currentChecks = documentChecks.filter((check) =>
+    hasSameComparedValues(check.comparedValues, currentValues)
   );
+  const currentMatches =
+    currentChecks.at(-1)?.result === "match" ? currentChecks.filter(({ result }) => result === "match") : [];
   return { openMismatches, currentMatches };
 }
