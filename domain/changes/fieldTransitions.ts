@@ -1,3 +1,4 @@
+import { isUndefined, omitBy } from "es-toolkit";
 import { NOT_CHECKED_IN } from "@/domain/changes/checkInTransitions";
 import type { ChangeContext, PassengerTransition } from "@/domain/changes/types";
 import {
@@ -68,7 +69,7 @@ export async function applyCreate(
   fields: Partial<PassengerFields>,
   context: ChangeContext
 ): Promise<PassengerTransition> {
-  const passenger = { ...blankPassenger, ...fields };
+  const passenger = { ...blankPassenger, ...omitBy(fields, isUndefined) };
   await assertFieldsValid(blankPassenger, passenger, context);
   return { action: "create", passenger };
 }
