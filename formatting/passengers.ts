@@ -1,12 +1,10 @@
 import { SEX_LABELS } from "@/constants/labels";
+import { NO_GIVEN_NAMES } from "@/domain/names/personName";
 import type { PassengerField, PassengerFields, Sex } from "@/domain/schemas/passenger";
 import { formatCountry } from "@/formatting/countries";
 import { formatDate } from "@/formatting/dates";
 
 export type PassengerNames = Pick<PassengerFields, "givenNames" | "surname">;
-
-/** "First name unknown": the given names of a passenger who has only one name. */
-const NO_GIVEN_NAMES = "FNU";
 
 /** Returns the given names, or `null` for a passenger who has none. */
 export function getGivenNames({ givenNames }: PassengerNames): string | null {
