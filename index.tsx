@@ -10,6 +10,7 @@ import { encryptedDatabaseFile } from "@/adapters/encryptedDatabaseFile";
 import { haptics } from "@/adapters/haptics";
 import type { Adapters } from "@/adapters/interfaces/adapters";
 import { network } from "@/adapters/network";
+import { nfcReader } from "@/adapters/nfcReader";
 import { random } from "@/adapters/random";
 import { SignaturePad } from "@/adapters/SignaturePad";
 import { secureStore } from "@/adapters/secureStore";
@@ -27,6 +28,7 @@ const adapters: Adapters = {
   haptics,
   http: createHttpTransport(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ }),
   network,
+  nfcReader,
   random,
   secureStore,
   systemAppearance,

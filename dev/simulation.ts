@@ -1,3 +1,18 @@
+import type { NfcAvailability } from "@/adapters/interfaces/nfcReader";
+
+/** How the chip of the presented passport responds. `pace` and `bac` are normal reads with that protocol only. */
+export type ChipBehavior =
+  | "pace"
+  | "bac"
+  | "slow"
+  | "tagLoss"
+  | "alteredData"
+  | "noPhoto"
+  | "undisplayablePhoto"
+  | "timeout"
+  | "accessDenied"
+  | "unreadable";
+
 /** The passport that the simulated camera sees and the simulated NFC reader touches. */
 export interface PresentedPassport {
   mrzLines: readonly [string, string];
@@ -12,6 +27,8 @@ export interface Simulation {
   /** Makes the database fail on reads, on writes, or when it is opened. */
   storageFault: "none" | "read" | "write" | "open";
   passport: PresentedPassport | null;
+  nfcAvailability: NfcAvailability;
+  chipBehavior: ChipBehavior;
 }
 
 export const SIMULATION_ITEM = "simulation";
@@ -22,4 +39,6 @@ export const DEFAULT_SIMULATION: Simulation = {
   clockOffsetHours: 0,
   storageFault: "none",
   passport: null,
+  nfcAvailability: "available",
+  chipBehavior: "pace",
 };

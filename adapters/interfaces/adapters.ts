@@ -7,6 +7,7 @@ import type {
   SystemAppearance,
 } from "@/adapters/interfaces/controls";
 import type { CrashReporter } from "@/adapters/interfaces/crashReporter";
+import type { NfcReader } from "@/adapters/interfaces/nfcReader";
 import type { DatabaseFile, SecureStore, TemporaryFiles } from "@/adapters/interfaces/storage";
 import type {
   AppStateMonitor,
@@ -33,6 +34,7 @@ export interface CoreAdapters {
 export interface Adapters extends CoreAdapters {
   dialogs: Dialogs;
   haptics: Haptics;
+  nfcReader: NfcReader;
   systemAppearance: SystemAppearance;
   DatePicker: ComponentType<DatePickerProps>;
   SignaturePad: ComponentType<SignaturePadProps>;

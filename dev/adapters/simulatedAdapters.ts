@@ -7,6 +7,7 @@ import { SimulatedDatePicker } from "@/dev/adapters/SimulatedDatePicker";
 import { simulatedDialogs } from "@/dev/adapters/SimulatedDialog";
 import { SimulatedSignaturePad } from "@/dev/adapters/SimulatedSignaturePad";
 import { simulatedHttp, simulatedNetwork } from "@/dev/adapters/simulatedNetwork";
+import { simulatedNfcReader } from "@/dev/adapters/simulatedNfcReader";
 import { simulatedDatabaseFile, simulatedSecureStore } from "@/dev/adapters/simulatedStorage";
 import { simulationStore } from "@/dev/simulationStore";
 
@@ -20,6 +21,7 @@ export const simulatedAdapters: Adapters = {
   haptics: { playFeedback: noop },
   http: simulatedHttp,
   network: simulatedNetwork,
+  nfcReader: simulatedNfcReader,
   random,
   secureStore: simulatedSecureStore,
   systemAppearance: { setAppearance: noop },

@@ -1,12 +1,13 @@
 import { AxiosError } from "axios";
 import type { Adapters } from "@/adapters/interfaces/adapters";
 import { createFakeCoreAdapters, type FakeCoreAdapters } from "@/test/support/device/createFakeCoreAdapters";
+import { FakeNfcReader } from "@/test/support/screens/FakeNfcReader";
 import { FakeDatePicker, FakeSignaturePad } from "@/test/support/screens/fakeControls";
 
 /** Maps "METHOD /path" to a response. Any other request fails as if the device were offline. */
 export type FakeResponses = Record<string, { status: number; data: unknown }>;
 
-export type FakeAdapters = Adapters & FakeCoreAdapters;
+export type FakeAdapters = Adapters & FakeCoreAdapters & { nfcReader: FakeNfcReader };
 
 /** Every function of the UI adapters is a Jest mock. Confirmations are accepted by default. */
 export function createFakeAdapters(responses: FakeResponses): FakeAdapters {
@@ -20,6 +21,7 @@ export function createFakeAdapters(responses: FakeResponses): FakeAdapters {
     ...createFakeCoreAdapters({ baseUrl: "https://api.example.com", sendRequest }),
     dialogs: { requestConfirmation: jest.fn().mockResolvedValue(true), showMessage: jest.fn() },
     haptics: { playFeedback: jest.fn() },
+    nfcReader: new FakeNfcReader(),
     systemAppearance: { setAppearance: jest.fn() },
     DatePicker: FakeDatePicker,
     SignaturePad: FakeSignaturePad,
