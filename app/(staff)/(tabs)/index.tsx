@@ -2,7 +2,12 @@ import type { ReactNode } from "react";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
 import { SyncPill } from "@/components/SyncPill";
+import { VoyagesBody } from "@/components/voyages/VoyagesBody";
 
 export default function VoyagesScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Voyages" trailing={<SyncPill />} />} />;
+  return (
+    <Screen header={<TabHeader title="Voyages" trailing={<SyncPill />} />}>
+      <VoyagesBody />
+    </Screen>
+  );
 }

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { describeFilter } from "@/components/manifest/filterLabels";
+import { TextButton } from "@/components/TextButton";
+import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useManifestFilter } from "@/hooks/useManifestFilter";
+
+const TITLE = "No passengers match";
+
+interface Props {
+  voyageId: string;
+  /** Fits the text between the search field and the keyboard. */
+  isCompact: boolean;
+}
+
+export function NoMatchState({ voyageId, isCompact }: Props): ReactNode {
+  const { filter, selectionCount, clearFilter } = useManifestFilter(voyageId);
+  const isFiltered = selectionCount > 0;
+  const message = isFiltered
+    ? `Filters are on: ${describeFilter(filter)}.`
+    : "Check the spelling, or try the cabin, booking code or passport number.";
+  useAnnouncement(TITLE);
+
+  if (isCompact) {
+    return (
+      <View style={styles.compact}>
+        <Banner icon="search" tone="neutral" title={`${TITLE}.`} message={message} />
+        {isFiltered ? <TextButton label="Clear filters" onPress={clearFilter} /> : null}
+      </View>
+    );
+  }
+  return (
+    <EmptyState icon="search" fill="slate" title={TITLE} message={message}>
+      {isFiltered ? <Button label="Clear filters" variant="secondary" onPress={clearFilter} /> : null}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  compact: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
+});
