@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/Button";
+import { Group } from "@/components/Group";
+import { PassengerRow } from "@/components/PassengerRow";
+import { openNextScan, returnToManifest } from "@/components/passenger/navigation";
+import { Section } from "@/components/Section";
+import { Sheet } from "@/components/Sheet";
+import { SheetHeading } from "@/components/SheetHeading";
+import { StatusDot } from "@/components/StatusDot";
+import { RADIUS, SPACING } from "@/constants/layout";
+import { getPassengerPath } from "@/constants/routes";
+import { listCabinEntries, type ManifestEntry } from "@/database/queries/manifest";
+import type { Passenger } from "@/domain/schemas/passenger";
+import { formatCabin, getGivenNames } from "@/formatting/passengers";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+import { useTheme } from "@/hooks/useTheme";
+
+/** Hundreds of passengers can share a placeholder cabin such as "TBA". */
+const MAX_CABIN_MATE_COUNT = 12;
+
+interface Props {
+  passenger: Passenger;
+  onClose: () => void;
+}
+
+function useCabinMates({ id, voyageId, cabin }: Passenger): ManifestEntry[] {
+  const entries = useLiveQuery(["cabinMates", voyageId, cabin], (connection) =>
+    cabin === null ? Promise.resolve([]) : listCabinEntries(connection, voyageId, cabin)
+  );
+  return entries?.filter(({ passengerId }) => passengerId !== id).slice(0, MAX_CABIN_MATE_COUNT) ?? [];
+}
+
+export function CheckedInSheet({ passenger, onClose }: Props): ReactNode {
+  const { colors } = useTheme();
+  const cabinMates = useCabinMates(passenger);
+  const shortName = getGivenNames(passenger)?.split(" ")[0] ?? passenger.surname;
+
+  function handleScanPress(): void {
+    onClose();
+    openNextScan(passenger);
+  }
+
+  function handleManifestPress(): void {
+    onClose();
+    returnToManifest(passenger);
+  }
+
+  function handleCabinMatePress({ passengerId, voyageId }: ManifestEntry): void {
+    onClose();
+    router.replace(getPassengerPath({ id: passengerId, voyageId }));
+  }
+
+  return (
+    <Sheet
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Scan next passenger" icon="scan" onPress={handleScanPress} />
+          <Button label="Back to manifest" variant="secondary" onPress={handleManifestPress} />
+        </>
+      }
+    >
+      <SheetHeading
+        title={`${shortName} is checked in`}
+        message={`${formatCabin(passenger.cabin)} · Saved on this phone, syncs by itself`}
+        illustration={
+          <View style={[styles.ring, { backgroundColor: colors.greenContainer }]}>
+            <StatusDot status="green" size={68} />
+          </View>
+        }
+      />
+      {cabinMates.length > 0 ? (
+        <Section title="Same cabin">
+          <Group>
+            {cabinMates.map((entry) => (
+              <PassengerRow
+                key={entry.passengerId}
+                entry={entry}
+                isCabinHidden
+                onPress={handleCabinMatePress}
+              />
+            ))}
+          </Group>
+        </Section>
+      ) : null}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { padding: SPACING.sm + SPACING.xxs, borderRadius: RADIUS.pill },
+});
