@@ -14,8 +14,20 @@ export function useNfcAvailability(): NfcAvailability | undefined {
     queryFn: () => nfcReader.getAvailability(),
   });
 
-  useEffect(() => nfcReader.subscribe(() => refetch()), [nfcReader, refetch]);
-  useEffect(() => appState.subscribe((isInForeground) => isInForeground && refetch()), [appState, refetch]);
+  useEffect(() => {
+    // A change in the system settings waits for the return, so that no read starts in the background.
+    function checkAvailability(): void {
+      if (appState.isInForeground()) {
+        refetch();
+      }
+    }
+    const unsubscribeFromReader = nfcReader.subscribe(checkAvailability);
+    const unsubscribeFromAppState = appState.subscribe(checkAvailability);
+    return () => {
+      unsubscribeFromReader();
+      unsubscribeFromAppState();
+    };
+  }, [appState, nfcReader, refetch]);
 
   return isLoadingError ? "absent" : data;
 }

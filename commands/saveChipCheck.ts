@@ -1,0 +1,51 @@
+import { hashFaceImage } from "@/chip/photo/hashFaceImage";
+import type { ChipReadResult } from "@/chip/types";
+import type { Services } from "@/commands/createServices";
+import { saveDocumentCheck } from "@/commands/saveDocumentCheck";
+import { findPassengerDetails } from "@/database/queries/passengerDetails";
+import {
+  comparePassport,
+  type PassportComparison,
+  toPassportFields,
+} from "@/domain/documents/comparePassport";
+import type { PassengerFields } from "@/domain/schemas/passenger";
+import { ChangeRejectedError } from "@/domain/schemas/rejection";
+
+export type ChipData = Extract<ChipReadResult, { outcome: "read" }>;
+
+export interface ChipCheck extends PassportComparison {
+  /** The record before a match copied fields from the chip. */
+  comparedPassenger: PassengerFields;
+}
+
+function compareChipData(passenger: PassengerFields, chipData: ChipData): PassportComparison {
+  const comparison = comparePassport(passenger, toPassportFields(chipData.fields, chipData.placeOfBirth));
+  return chipData.integrityStatus === "invalid"
+    ? { ...comparison, result: "mismatch", mismatchFields: [...comparison.mismatchFields, "chipSignature"] }
+    : comparison;
+}
+
+/**
+ * Compares `chipData` with the current record, which a pull can have changed during the read. Saves one
+ * document check with the photo's hash, or nothing if the result is `unconfirmed`.
+ */
+export async function saveChipCheck(
+  services: Services,
+  passengerId: string,
+  chipData: ChipData
+): Promise<ChipCheck> {
+  const details = await services.database.read((connection) => findPassengerDetails(connection, passengerId));
+  if (!details) {
+    throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on the device`);
+  }
+  const comparison = compareChipData(details.passenger, chipData);
+  if (comparison.result !== "unconfirmed") {
+    await saveDocumentCheck(services, details, {
+      ...comparison,
+      result: comparison.result,
+      method: "nfc",
+      chipFaceHash: chipData.faceImage && hashFaceImage(chipData.faceImage),
+    });
+  }
+  return { ...comparison, comparedPassenger: details.passenger };
+}

@@ -1,0 +1,134 @@
+import { Image } from "expo-image";
+import { type ReactNode, useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import { createPhotoDataUri } from "@/chip/photo/createPhotoDataUri";
+import type { FaceImage } from "@/chip/types";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { Sheet } from "@/components/Sheet";
+import { SheetHeading } from "@/components/SheetHeading";
+import { TouchTarget } from "@/components/TouchTarget";
+import { FIXED_COLORS } from "@/constants/colors";
+import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
+
+/** Decoding blocks the JavaScript thread, so the result is drawn first. */
+const DECODE_DELAY_MS = 100;
+/** A passport photo is 35 × 45 mm. */
+const ASPECT_RATIO = 35 / 45;
+const FRAME_WIDTH = { narrow: 92, regular: 132 };
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const ENLARGED_WINDOW_FRACTION = 0.54;
+
+/** Returns `undefined` while the photo is decoded, and `null` if there is none to display. */
+function usePhotoUri(faceImage: FaceImage | null): string | null | undefined {
+  const [uri, setUri] = useState<string | null>();
+  useEffect(() => {
+    if (faceImage) {
+      const timer = setTimeout(() => setUri(createPhotoDataUri(faceImage)), DECODE_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [faceImage]);
+  return faceImage ? uri : null;
+}
+
+/** `cachePolicy="none"` keeps the photo off the disk. `placeholder`, `useImage` and `loadAsync` would not. */
+function UncachedPhoto({ uri, onError }: { uri: string; onError?: () => void }): ReactNode {
+  return (
+    <Image
+      accessible
+      alt="Chip photo"
+      source={{ uri }}
+      cachePolicy="none"
+      contentFit="cover"
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export function ChipPhoto({ faceImage }: { faceImage: FaceImage | null }): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const uri = usePhotoUri(faceImage);
+  const [hasLoadError, setHasLoadError] = useState(false);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const frameStyle = [
+    styles.frame,
+    { width: width < MIN_REGULAR_WINDOW_WIDTH ? FRAME_WIDTH.narrow : FRAME_WIDTH.regular },
+  ];
+
+  if (uri === undefined) {
+    return (
+      <View style={frameStyle}>
+        <ActivityIndicator aria-label="Loading the photo" color={FIXED_COLORS.white} />
+      </View>
+    );
+  }
+  if (uri === null || hasLoadError) {
+    return (
+      <View style={frameStyle}>
+        <Icon name="image-outline" size={ICON_SIZE.xl} color={FIXED_COLORS.white} />
+        <AppText
+          variant="caption"
+          font="semibold"
+          isCentered
+          maxFontSizeMultiplier={1.2}
+          style={styles.message}
+        >
+          {faceImage ? "Photo can’t be displayed" : "No photo from the chip"}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <>
+      <TouchTarget label="Enlarge the chip photo" onPress={() => setIsEnlarged(true)} style={frameStyle}>
+        <UncachedPhoto uri={uri} onError={() => setHasLoadError(true)} />
+        <View style={styles.badge}>
+          <Icon name="expand" size={ICON_SIZE.sm} color={FIXED_COLORS.white} />
+        </View>
+      </TouchTarget>
+      {isEnlarged ? (
+        <Sheet
+          onClose={() => setIsEnlarged(false)}
+          footer={<Button label="Close photo" variant="secondary" onPress={() => setIsEnlarged(false)} />}
+        >
+          <SheetHeading title="Chip photo" message="Compare it with the passenger. It is never saved." />
+          <View style={[styles.enlarged, { height: height * ENLARGED_WINDOW_FRACTION }]}>
+            <UncachedPhoto uri={uri} />
+          </View>
+        </Sheet>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xs,
+    overflow: "hidden",
+    aspectRatio: ASPECT_RATIO,
+    borderWidth: 3,
+    borderColor: FIXED_COLORS.white,
+    borderRadius: RADIUS.card,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+  message: { paddingHorizontal: SPACING.xs, color: FIXED_COLORS.white },
+  badge: {
+    position: "absolute",
+    right: SPACING.xs,
+    bottom: SPACING.xs,
+    padding: SPACING.xs + SPACING.xxs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: FIXED_COLORS.scrim,
+  },
+  enlarged: {
+    alignSelf: "center",
+    overflow: "hidden",
+    maxWidth: "100%",
+    aspectRatio: ASPECT_RATIO,
+    borderRadius: RADIUS.hero,
+  },
+});

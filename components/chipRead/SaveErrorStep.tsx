@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
+import { ChipReadLayout } from "@/components/chipRead/ChipReadLayout";
+import { EmptyState } from "@/components/EmptyState";
+import type { Passenger } from "@/domain/schemas/passenger";
+import { describeError } from "@/hooks/describeError";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+const TITLE = "Chip read, but not saved";
+
+interface Props {
+  passenger: Passenger;
+  error: unknown;
+  isSaving: boolean;
+  onRetry: () => void;
+}
+
+export function SaveErrorStep({ passenger, error, isSaving, onRetry }: Props): ReactNode {
+  useAnnouncement(TITLE);
+  return (
+    <ChipReadLayout
+      passenger={passenger}
+      footer={<Button label="Save again" icon="refresh" isBusy={isSaving} onPress={onRetry} />}
+    >
+      <EmptyState icon="alert-circle" fill="red" title={TITLE} message={describeError(error)} />
+    </ChipReadLayout>
+  );
+}
