@@ -25,6 +25,7 @@ export function DateField({ name, label, warning, hint, maximumDate, ...inputPro
     fieldState: { error },
   } = useController({ name });
   const typedDate = typedDateSchema.safeParse(value).data;
+  const accessibleName = inputProps["aria-label"] ?? label;
 
   function openPicker(): void {
     const date = typedDate ?? toIsoDate(clock.getCurrentTime());
@@ -60,7 +61,7 @@ export function DateField({ name, label, warning, hint, maximumDate, ...inputPro
         isInvalid={error !== undefined}
         trailing={
           <IconButton
-            label={`${label}: open calendar`}
+            label={`${accessibleName}: open calendar`}
             icon="calendar-outline"
             size={ICON_SIZE.md}
             onPress={openPicker}
@@ -69,7 +70,7 @@ export function DateField({ name, label, warning, hint, maximumDate, ...inputPro
       />
       {initialPickerDate ? (
         <DatePicker
-          title={label}
+          title={accessibleName}
           initialDate={initialPickerDate}
           maximumDate={maximumDate}
           onSelect={selectDate}

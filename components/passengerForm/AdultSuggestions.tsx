@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { ChoiceRow } from "@/components/ChoiceRow";
+import { Group } from "@/components/Group";
+import { listCabinEntries } from "@/database/queries/manifest";
+import { isMinor } from "@/domain/minors";
+import type { PassengerFormValues } from "@/domain/schemas/passengerForm";
+import type { Voyage } from "@/domain/schemas/voyage";
+import { formatFullName } from "@/formatting/passengers";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
+
+/** Lists the adults in the cabin that the form names, as values for `accompanyingAdult`. */
+export function AdultSuggestions({ voyage }: { voyage: Voyage }): ReactNode {
+  const { control, setValue } = useFormContext<PassengerFormValues>();
+  const [cabin, adultName] = useWatch({ control, name: ["cabin", "accompanyingAdult"] });
+  const cabinEntries = useLiveQuery(["cabinEntries", voyage.id, cabin], (connection) =>
+    listCabinEntries(connection, voyage.id, cabin.trim())
+  );
+  const adults = cabinEntries?.filter(({ birthDate }) => birthDate && !isMinor(birthDate, voyage)) ?? [];
+
+  if (adults.length === 0) {
+    return null;
+  }
+  return (
+    <Group>
+      {adults.map((adult) => {
+        const name = formatFullName(adult);
+        return (
+          <ChoiceRow
+            key={adult.passengerId}
+            title={name}
+            subtitle={`Adult in cabin ${adult.cabin}`}
+            isSelected={name === adultName}
+            onPress={() => setValue("accompanyingAdult", name, { shouldDirty: true, shouldValidate: true })}
+          />
+        );
+      })}
+    </Group>
+  );
+}
