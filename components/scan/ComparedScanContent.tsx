@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import type { ComparedScanResult } from "@/commands/evaluateMrzScan";
+import { Button } from "@/components/Button";
+import { ComparisonTable } from "@/components/passport/ComparisonTable";
+import { Section } from "@/components/Section";
+import { SheetHeading } from "@/components/SheetHeading";
+import { CandidateList } from "@/components/scan/CandidateList";
+import { STATUS_REASON_LABELS } from "@/constants/labels";
+import { toPassportFields } from "@/domain/documents/comparePassport";
+import { formatFullName } from "@/formatting/passengers";
+import type { PassportScan } from "@/hooks/usePassportScan";
+
+interface Props {
+  result: ComparedScanResult;
+  scan: PassportScan;
+}
+
+function describeResult({ kind, details }: ComparedScanResult): { title: string; message: string } {
+  const name = formatFullName(details.passenger);
+  switch (kind) {
+    case "mismatch":
+      return {
+        title: STATUS_REASON_LABELS.documentMismatch,
+        message: `Check the marked values on the photo page. Confirming turns the status of ${name} red.`,
+      };
+    case "unconfirmed":
+      return {
+        title: "Identity not confirmed",
+        message:
+          "The names differ, and the record has no passport number or date of birth to compare. Nothing was saved. If this is the right person, edit their details first.",
+      };
+    default:
+      return {
+        title: "Is this the right passenger?",
+        message: `The name in the passport is not ${name}, and another passenger fits it too.`,
+      };
+  }
+}
+
+export function ComparedScanContent({ result, scan }: Props): ReactNode {
+  const { details, passport, otherEntries } = result;
+  return (
+    <>
+      <SheetHeading {...describeResult(result)} />
+      {otherEntries.length > 0 ? (
+        <Section title="It may belong to">
+          <CandidateList entries={otherEntries} onChoose={scan.choosePassenger} />
+        </Section>
+      ) : null}
+      <ComparisonTable
+        passenger={details.passenger}
+        passportFields={toPassportFields(passport.fields)}
+        sourceLabel="Passport"
+      />
+    </>
+  );
+}
+
+export function ComparedScanActions({ result, scan }: Props): ReactNode {
+  if (result.kind === "unconfirmed") {
+    return null;
+  }
+  const isMismatch = result.kind === "mismatch";
+  return (
+    <Button
+      label={isMismatch ? "Confirm mismatch" : `Continue with ${formatFullName(result.details.passenger)}`}
+      variant={isMismatch ? "destructive" : "secondary"}
+      isBusy={scan.isBusy}
+      onPress={() => scan.saveCheck(result)}
+    />
+  );
+}
