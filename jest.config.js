@@ -1,7 +1,7 @@
 const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 
 /** Packages that ship only ES modules, which Jest must compile. */
-const ES_MODULE_PACKAGES = ["@noble", "@scure"];
+const ES_MODULE_PACKAGES = ["@noble", "@peculiar", "@scure", "asn1js", "micro-rsa-dsa-dh"];
 const REACT_NATIVE_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
