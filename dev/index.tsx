@@ -8,6 +8,7 @@ import { createServices } from "@/commands/createServices";
 import { AppProviders } from "@/components/root/AppProviders";
 import { SimulatedDialog } from "@/dev/adapters/SimulatedDialog";
 import { simulatedAdapters } from "@/dev/adapters/simulatedAdapters";
+import { DevMenu } from "@/dev/menu/DevMenu";
 
 const dependencies = { adapters: simulatedAdapters, services: createServices(simulatedAdapters) };
 
@@ -15,6 +16,7 @@ function DevApp(): ReactNode {
   return (
     <AppProviders dependencies={dependencies}>
       <ExpoRoot context={require.context("../app")} />
+      <DevMenu />
       <SimulatedDialog />
     </AppProviders>
   );
