@@ -73,7 +73,7 @@ export function SignInForm(): ReactNode {
       <Button label="Sign in" isBusy={signInCommand.isRunning} onPress={submitForm} />
       <View style={styles.footnote}>
         <Icon name="cloud-offline-outline" size={ICON_SIZE.sm} />
-        <AppText variant="caption" color="secondaryText" style={styles.footnoteText}>
+        <AppText variant="caption" color="secondaryText" isCentered style={styles.footnoteText}>
           Works offline for {OFFLINE_ACCESS_HOURS} hours after you sign in
         </AppText>
       </View>

@@ -20,3 +20,13 @@ test("unreadable local data", async ({ launchDevice }) => {
   await expect(device.getButton("Erase and start again")).toBeVisible();
   await saveScreenshots(device, "app/unreadable-local-data");
 });
+
+test("unexpected error", async ({ launchDevice }) => {
+  const device = await launchDevice("agent");
+  await device.setSimulation({ storageFault: "read" });
+
+  await device.openTab("Settings");
+
+  await expect(device.getText("Something went wrong")).toBeVisible();
+  await saveScreenshots(device, "app/unexpected-error");
+});
