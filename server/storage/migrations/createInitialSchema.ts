@@ -1,0 +1,77 @@
+import { type Kysely, sql } from "kysely";
+
+const CREATE_ACCOUNT_TABLES = sql`
+  create table users (
+    id uuid primary key,
+    email text not null unique,
+    display_name text not null,
+    role text not null check (role in ('agent', 'supervisor', 'admin')),
+    active boolean not null,
+    password_hash text not null
+  );
+
+  create table sessions (
+    refresh_token_hash text primary key,
+    user_id uuid not null references users,
+    expires_at timestamptz not null
+  );
+
+  create table access_tokens (
+    access_token_hash text primary key,
+    refresh_token_hash text not null references sessions on delete cascade,
+    expires_at timestamptz not null
+  );
+  create index on access_tokens (refresh_token_hash);
+`;
+
+// Each record column holds a domain record as the API sends it. The other columns repeat what queries filter on.
+const CREATE_VOYAGE_TABLES = sql`
+  create table voyages (
+    id uuid primary key,
+    start_date text not null,
+    deleted boolean not null,
+    record json not null
+  );
+
+  create table voyage_summaries (
+    voyage_id uuid primary key references voyages,
+    summary json not null
+  );
+
+  create table passengers (
+    id uuid primary key,
+    voyage_id uuid not null references voyages,
+    updated_at timestamptz not null,
+    deleted boolean not null,
+    -- Null for a deleted passenger, whose booking code is available again.
+    active_booking_code text,
+    search_text text not null,
+    record json not null,
+    -- The conflict target of upserts: an id from another voyage fails instead of overwriting that row.
+    unique (voyage_id, id),
+    -- Checked at the end of a statement, which can exchange the booking codes of two passengers.
+    unique (voyage_id, active_booking_code) deferrable
+  );
+  create index on passengers (voyage_id, updated_at);
+
+  create table applied_changes (
+    id uuid primary key,
+    record_id uuid not null,
+    outcome text not null check (outcome in ('applied', 'merged'))
+  );
+`;
+
+export async function createInitialSchema(database: Kysely<unknown>): Promise<void> {
+  await CREATE_ACCOUNT_TABLES.execute(database);
+  await CREATE_VOYAGE_TABLES.execute(database);
+  for (const table of ["document_checks", "signatures", "audit_entries"]) {
+    await sql`
+      create table ${sql.table(table)} (
+        passenger_id uuid not null references passengers,
+        sequence_number bigint generated always as identity,
+        record json not null,
+        primary key (passenger_id, sequence_number)
+      )
+    `.execute(database);
+  }
+}

@@ -1,0 +1,91 @@
+// Each column is one array parameter, so the row count is not bound by PostgreSQL's 65,535 parameters.
+import { type RawBuilder, sql } from "kysely";
+import type { Passenger } from "@/domain/schemas/passenger";
+import type { Voyage } from "@/domain/schemas/voyage";
+import { buildSearchText } from "@/domain/search/buildSearchText";
+import type { Database, PassengerChildTable } from "@/server/storage/databaseSchema";
+import type { AppliedChange, VoyageSummary, VoyageWrites } from "@/server/storage/types";
+
+type SqlFragment = RawBuilder<unknown>;
+
+function buildJsonArray(records: object[]): SqlFragment {
+  return sql`${records.map((record) => JSON.stringify(record))}::json[]`;
+}
+
+function buildVoyageUpsert(voyages: Voyage[]): SqlFragment {
+  return sql`
+    insert into voyages (id, start_date, deleted, record)
+    select * from unnest(
+      ${voyages.map(({ id }) => id)}::uuid[],
+      ${voyages.map(({ startDate }) => startDate)}::text[],
+      ${voyages.map(({ deleted }) => deleted)}::boolean[],
+      ${buildJsonArray(voyages)}
+    )
+    on conflict (id) do update
+    set start_date = excluded.start_date, deleted = excluded.deleted, record = excluded.record
+  `;
+}
+
+function buildPassengerUpsert(passengers: Passenger[]): SqlFragment {
+  return sql`
+    insert into passengers (id, voyage_id, updated_at, deleted, active_booking_code, search_text, record)
+    select * from unnest(
+      ${passengers.map(({ id }) => id)}::uuid[],
+      ${passengers.map(({ voyageId }) => voyageId)}::uuid[],
+      ${passengers.map(({ updatedAt }) => updatedAt)}::timestamptz[],
+      ${passengers.map(({ deleted }) => deleted)}::boolean[],
+      ${passengers.map(({ deleted, bookingCode }) => (deleted ? null : bookingCode))}::text[],
+      ${passengers.map(buildSearchText)}::text[],
+      ${buildJsonArray(passengers)}
+    )
+    on conflict (voyage_id, id) do update
+    set updated_at = excluded.updated_at,
+      deleted = excluded.deleted,
+      active_booking_code = excluded.active_booking_code,
+      search_text = excluded.search_text,
+      record = excluded.record
+  `;
+}
+
+function buildChildInsert(table: PassengerChildTable, records: { passengerId: string }[]): SqlFragment {
+  return sql`
+    insert into ${sql.table(table)} (passenger_id, record)
+    select * from unnest(${records.map(({ passengerId }) => passengerId)}::uuid[], ${buildJsonArray(records)})
+  `;
+}
+
+function buildAppliedChangeInsert(appliedChanges: AppliedChange[]): SqlFragment {
+  return sql`
+    insert into applied_changes (id, record_id, outcome)
+    select * from unnest(
+      ${appliedChanges.map(({ id }) => id)}::uuid[],
+      ${appliedChanges.map(({ recordId }) => recordId)}::uuid[],
+      ${appliedChanges.map(({ outcome }) => outcome)}::text[]
+    )
+  `;
+}
+
+function buildSummaryUpsert(voyageId: string, summary: VoyageSummary): SqlFragment {
+  return sql`
+    insert into voyage_summaries (voyage_id, summary) values (${voyageId}, ${JSON.stringify(summary)})
+    on conflict (voyage_id) do update set summary = excluded.summary
+  `;
+}
+
+/** Stores `writes` in one statement. */
+export async function writeRecords(
+  database: Database,
+  voyageId: string,
+  writes: VoyageWrites
+): Promise<void> {
+  await sql`
+    with
+      voyage_upsert as (${buildVoyageUpsert(writes.voyages)}),
+      passenger_upsert as (${buildPassengerUpsert(writes.passengers)}),
+      document_check_insert as (${buildChildInsert("document_checks", writes.documentChecks)}),
+      signature_insert as (${buildChildInsert("signatures", writes.signatures)}),
+      audit_entry_insert as (${buildChildInsert("audit_entries", writes.auditEntries)}),
+      applied_change_insert as (${buildAppliedChangeInsert(writes.appliedChanges)})
+    ${buildSummaryUpsert(voyageId, writes.summary)}
+  `.execute(database);
+}
