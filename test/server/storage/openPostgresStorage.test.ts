@@ -1,0 +1,92 @@
+import { randomUUID } from "node:crypto";
+import { range, retry } from "es-toolkit";
+import { seedTestUsers } from "@/dev/seed/seedTestUsers";
+import { TEST_LOGINS } from "@/dev/testLogins";
+import { buildSearchText } from "@/domain/search/buildSearchText";
+import { startSession } from "@/server/auth/sessions";
+import { openPostgresStorage } from "@/server/storage/openPostgresStorage";
+import type { ServerStorage } from "@/server/storage/types";
+import { createRemoteDevice } from "@/test/support/api/createRemoteDevice";
+import { createTestDatabase, type TestDatabase } from "@/test/support/api/createTestDatabase";
+import { SILENT_LOGGER } from "@/test/support/api/openTestStorage";
+
+let database: TestDatabase;
+let openStorages: ServerStorage[];
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+  openStorages = [];
+});
+
+afterEach(async () => {
+  await Promise.all(openStorages.map((storage) => storage.close()));
+  await database.drop();
+});
+
+async function openStorage() {
+  const storage = await openPostgresStorage(database.url, SILENT_LOGGER);
+  openStorages.push(storage);
+  return storage;
+}
+
+function dropConnections() {
+  return database.runQuery(`
+    select pg_terminate_backend(pid, 5000) from pg_stat_activity
+    where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()
+  `);
+}
+
+it("migrates an empty database from several instances at once", async () => {
+  const storages = await Promise.all(range(4).map(openStorage));
+
+  expect(await Promise.all(storages.map((storage) => storage.listVoyages()))).toEqual([[], [], [], []]);
+});
+
+it("keeps the data when another instance starts", async () => {
+  const voyage = await createRemoteDevice(await openStorage()).addVoyage();
+
+  const secondStorage = await openStorage();
+
+  expect(await secondStorage.findVoyage(voyage.id)).toEqual(voyage);
+});
+
+it("reconnects after its idle connections are dropped", async () => {
+  const storage = await openStorage();
+
+  await dropConnections();
+
+  expect(await retry(() => storage.listVoyages(), 1)).toEqual([]);
+});
+
+it("fails only the transaction whose connection is dropped", async () => {
+  const storage = await openStorage();
+
+  await expect(storage.runVoyageTransaction(randomUUID(), dropConnections)).rejects.toThrow();
+
+  expect(await storage.listVoyages()).toEqual([]);
+});
+
+it("stores no token in plain text", async () => {
+  const storage = await openStorage();
+  await seedTestUsers(storage);
+
+  const { accessToken, refreshToken } = await startSession(storage, TEST_LOGINS.agent);
+
+  const rows = await database.runQuery(
+    "select * from sessions join access_tokens using (refresh_token_hash)"
+  );
+  expect(rows).toHaveLength(1);
+  expect(JSON.stringify(rows)).not.toContain(accessToken);
+  expect(JSON.stringify(rows)).not.toContain(refreshToken);
+});
+
+it("updates search_text when a passenger is edited", async () => {
+  const device = createRemoteDevice(await openStorage());
+  const { id } = await device.addPassenger((await device.addVoyage()).id);
+
+  const passenger = await device.editPassenger(id, { surname: "Müller" });
+
+  expect(await database.runQuery("select search_text from passengers")).toEqual([
+    { search_text: buildSearchText(passenger) },
+  ]);
+});
