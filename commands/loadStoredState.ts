@@ -9,7 +9,12 @@ export async function loadStoredState({
   sessionManager,
   syncStore,
 }: Services): Promise<void> {
-  adapters.temporaryFiles.deleteAll();
+  try {
+    adapters.temporaryFiles.deleteAll();
+  } catch (error) {
+    // A file that cannot be deleted must not make the queue unreachable.
+    adapters.crashReporter.reportError(error, "startup");
+  }
   if (!adapters.databaseFile.exists()) {
     // The iOS keychain survives a reinstall, which must not restore the previous user's session.
     await adapters.secureStore.removeItem(SESSION_ITEM);

@@ -7,7 +7,7 @@ import { listPassengers } from "@/database/readRecords";
 import { replayQueuedChanges } from "@/database/replayQueuedChanges";
 import type { Connection } from "@/database/schema";
 import { assertPermission } from "@/domain/permissions";
-import type { PassengerField } from "@/domain/schemas/passenger";
+import { type PassengerField, passengerFieldsSchema } from "@/domain/schemas/passenger";
 import type { PassengerPayload, PendingChange } from "@/domain/schemas/pendingChange";
 
 type PassengerUpsert = Extract<PendingChange, { entity: "passenger"; op: "upsert" }>;
@@ -34,17 +34,22 @@ export async function resubmitRejectedFields(connection: Connection, passengerId
   }
   for (const { change, state } of queuedChanges) {
     if (state !== "accepted" && isPassengerFieldChange(change)) {
-      const { fields } = change.payload;
-      Object.assign(fields, pick(passenger, Object.keys(fields) as PassengerField[]));
+      const { action, fields } = change.payload;
+      // A create takes every field, because a subset of the visible values can lack the required name.
+      const fieldNames = Object.keys(action === "create" ? passengerFieldsSchema.shape : fields);
+      Object.assign(fields, pick(passenger, fieldNames as PassengerField[]));
       await requeueChange(connection, change);
     }
   }
 }
 
+/** A create is sent with the visible values, because the edit that corrects it is blocked behind it. */
 export function retryChange(services: Services, changeId: string): Promise<void> {
   return updateQueue(services, async (connection) => {
     const [rejectedChange] = await listQueuedChanges(connection, { id: changeId, state: "rejected" });
-    if (rejectedChange) {
+    if (rejectedChange?.isCreate && rejectedChange.passengerId !== null) {
+      await resubmitRejectedFields(connection, rejectedChange.passengerId);
+    } else if (rejectedChange) {
       await requeueChange(connection, rejectedChange.change);
     }
   });

@@ -65,11 +65,21 @@ export function signOut(services: Services): Promise<void> {
 export async function clearLocalData(services: Services): Promise<void> {
   await services.syncEngine.runWithoutSync(() => deleteLocalData(services));
   // A launch without a database discards the session, so the empty database is created now.
-  await services.database.read(getDeviceState);
+  // A write also makes the live queries drop their results.
+  await services.database.write(getDeviceState);
   services.syncScheduler.requestFullSync();
 }
 
-/** Deletes a database that cannot be opened, including any queue in it. */
-export function eraseUnreadableData({ database }: Services): Promise<void> {
-  return database.destroy();
+/**
+ * Deletes a database that cannot be read, including any queue in it.
+ *
+ * @throws {QueueNotEmptyError} If the failure was temporary and the queue is readable again.
+ */
+export async function eraseUnreadableData({ database }: Services): Promise<void> {
+  await database.read(assertQueueEmpty).catch((error: unknown) => {
+    if (error instanceof QueueNotEmptyError) {
+      throw error;
+    }
+  });
+  await database.destroy();
 }

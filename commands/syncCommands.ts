@@ -1,9 +1,9 @@
 import type { Services } from "@/commands/createServices";
 
-/** Resolves when the current sync has finished. Its result is in the sync store. */
-export function forceSync({ syncEngine, syncScheduler }: Services): Promise<void> {
+/** Resolves when the sync has finished. Its result is in the sync store. */
+export function forceSync({ syncScheduler }: Services): Promise<void> {
   syncScheduler.requestFullSync();
-  return syncEngine.waitUntilIdle();
+  return syncScheduler.waitUntilIdle();
 }
 
 export function setOpenVoyage({ syncScheduler, syncStore }: Services, openVoyageId: string | null): void {

@@ -24,7 +24,7 @@ export async function editVoyage(
   { voyage, baseVersion }: VoyageDetails,
   input: Partial<VoyageFields>
 ): Promise<void> {
-  const fields = pickBy(input, (value, field) => value !== voyage[field]);
+  const fields = pickBy(input, (value, field) => value !== undefined && value !== voyage[field]);
   if (Object.keys(fields).length > 0) {
     await submitChange(services, {
       entity: "voyage",

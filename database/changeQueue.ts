@@ -1,4 +1,4 @@
-import type { Expression, ExpressionBuilder, Selectable, SqlBool } from "kysely";
+import type { Expression, Selectable, SelectQueryBuilder, SqlBool } from "kysely";
 import { sql } from "@/database/kysely";
 import type { Connection, DatabaseSchema } from "@/database/schema";
 import { getPassengerId, type PendingChange } from "@/domain/schemas/pendingChange";
@@ -39,30 +39,22 @@ function toQueuedChange({
   };
 }
 
-/** A change is blocked while the creation of its passenger or voyage is rejected. */
-function isUnblocked({
-  not,
-  exists,
-  selectFrom,
-}: ExpressionBuilder<DatabaseSchema, "queuedChanges">): Expression<SqlBool> {
-  const rejectedCreates = selectFrom("queuedChanges as other")
-    .select("other.id")
-    .where("other.state", "=", "rejected")
-    .where("other.isCreate", "=", 1)
-    .whereRef("other.voyageId", "=", "queuedChanges.voyageId")
-    .where((builder) =>
-      builder("other.passengerId", "is", null).or(
-        "other.passengerId",
-        "=",
-        builder.ref("queuedChanges.passengerId")
-      )
-    );
-  return not(exists(rejectedCreates));
+/**
+ * A rejected create, or a change in `skippedIds`, blocks the changes of its record.
+ * The create of a voyage also blocks the changes of its passengers.
+ */
+function isUnblocked(skippedIds: string[] = []): Expression<SqlBool> {
+  return sql`NOT EXISTS (
+    SELECT 1 FROM queuedChanges AS blocker
+    WHERE ((blocker.state = 'rejected' AND blocker.isCreate) OR blocker.id IN ${selectIds(skippedIds)})
+      AND blocker.voyageId = queuedChanges.voyageId
+      AND (blocker.passengerId IS queuedChanges.passengerId OR (blocker.passengerId IS NULL AND blocker.isCreate))
+  )`;
 }
 
-/** Binds `changeIds` as one parameter, so that their number is not limited. */
-function hasIdIn(changeIds: string[]): Expression<SqlBool> {
-  return sql`id IN (SELECT value FROM json_each(${JSON.stringify(changeIds)}))`;
+/** Binds `ids` as one parameter, so that their number is not limited. */
+export function selectIds(ids: string[]): Expression<string> {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 }
 
 export async function insertQueuedChange(
@@ -96,16 +88,39 @@ export async function listQueuedChanges(
   return rows.map(toQueuedChange);
 }
 
-export async function listPushableChanges(connection: Connection, limit: number): Promise<PendingChange[]> {
-  const rows = await connection
+function selectPushableChanges(
+  connection: Connection,
+  skippedIds: string[]
+): SelectQueryBuilder<DatabaseSchema, "queuedChanges", object> {
+  return connection
     .selectFrom("queuedChanges")
-    .select("changeJson")
     .where("state", "=", "pending")
-    .where(isUnblocked)
-    .orderBy("sequence")
+    .where(isUnblocked(skippedIds))
+    .orderBy("sequence");
+}
+
+export async function listPushableChanges(
+  connection: Connection,
+  limit: number,
+  skippedIds: string[] = []
+): Promise<PendingChange[]> {
+  const rows = await selectPushableChanges(connection, skippedIds)
+    .select("changeJson")
     .limit(limit)
     .execute();
   return rows.map(({ changeJson }) => JSON.parse(changeJson));
+}
+
+/** Returns the `attempts` of the oldest pushable change, or `null` if there is none. */
+export async function findOldestAttemptCount(
+  connection: Connection,
+  skippedIds: string[]
+): Promise<number | null> {
+  const row = await selectPushableChanges(connection, skippedIds)
+    .select("attempts")
+    .limit(1)
+    .executeTakeFirst();
+  return row?.attempts ?? null;
 }
 
 export function getQueueCounts(connection: Connection): Promise<QueueCounts> {
@@ -122,7 +137,7 @@ export async function incrementAttempts(connection: Connection, changeIds: strin
   await connection
     .updateTable("queuedChanges")
     .set((builder) => ({ attempts: builder("attempts", "+", 1) }))
-    .where(hasIdIn(changeIds))
+    .where("id", "in", selectIds(changeIds))
     .execute();
 }
 
@@ -130,7 +145,7 @@ export async function markAccepted(connection: Connection, changeIds: string[]):
   await connection
     .updateTable("queuedChanges")
     .set({ state: "accepted" })
-    .where(hasIdIn(changeIds))
+    .where("id", "in", selectIds(changeIds))
     .execute();
 }
 
@@ -144,7 +159,7 @@ export async function markRejected(
     .updateTable("queuedChanges")
     .set({ state: "rejected", lastError: rejectionCode })
     .where("id", "=", changeId)
-    .where(isUnblocked)
+    .where(isUnblocked())
     .execute();
 }
 
@@ -158,5 +173,5 @@ export async function requeueChange(connection: Connection, change: PendingChang
 }
 
 export async function deleteQueuedChanges(connection: Connection, changeIds: string[]): Promise<void> {
-  await connection.deleteFrom("queuedChanges").where(hasIdIn(changeIds)).execute();
+  await connection.deleteFrom("queuedChanges").where("id", "in", selectIds(changeIds)).execute();
 }

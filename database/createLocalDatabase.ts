@@ -13,7 +13,8 @@ export interface LocalDatabase {
   subscribe(onChange: () => void): Unsubscribe;
   /**
    * Deletes the file and its key, unless `assertPrecondition` throws. No write can run between
-   * the precondition and the deletion. The next operation creates an empty database.
+   * the precondition and the deletion. The next operation creates an empty database, so the
+   * subscribers, which would read, are not notified.
    */
   destroy(assertPrecondition?: DatabaseOperation<void>): Promise<void>;
 }
@@ -49,8 +50,8 @@ export function createLocalDatabase(adapters: DatabaseAdapters): LocalDatabase {
     return () => subscribers.delete(onChange);
   }
 
-  async function destroy(assertPrecondition?: DatabaseOperation<void>): Promise<void> {
-    await mutex.runExclusive(async () => {
+  function destroy(assertPrecondition?: DatabaseOperation<void>): Promise<void> {
+    return mutex.runExclusive(async () => {
       if (assertPrecondition) {
         await assertPrecondition(await getConnection());
       }
@@ -59,7 +60,6 @@ export function createLocalDatabase(adapters: DatabaseAdapters): LocalDatabase {
       await adapters.databaseFile.delete();
       await adapters.secureStore.removeItem(ENCRYPTION_KEY_ITEM);
     });
-    notifySubscribers();
   }
 
   return { read, write, subscribe, destroy };

@@ -24,7 +24,10 @@ export function listFeeds(connection: Connection, voyageIds: string[]): Promise<
     .execute();
 }
 
-/** Returns the voyages whose download has started, and those that overlap `period`. */
+/**
+ * Returns the voyages whose download has started, and those that overlap `period`.
+ * A queued deletion does not end the subscription, because the feed can hold a check-in that cancels it.
+ */
 export async function listSubscribedVoyageIds(
   connection: Connection,
   period: { startDate: IsoDate; endDate: IsoDate }
@@ -32,7 +35,7 @@ export async function listSubscribedVoyageIds(
   const rows = await connection
     .selectFrom("voyages")
     .select("id")
-    .where(sql<boolean>`NOT json ->> 'deleted'`)
+    .where(sql<boolean>`NOT serverJson ->> 'deleted'`)
     .where((builder) =>
       builder.or([
         builder("cursor", "is not", null),

@@ -1,5 +1,6 @@
 import { deleteQueuedChanges, listQueuedChanges } from "@/database/changeQueue";
 import { sql } from "@/database/kysely";
+import { removeSupersededValues } from "@/database/removeSupersededValues";
 import { replayQueuedChanges } from "@/database/replayQueuedChanges";
 import type { Connection } from "@/database/schema";
 import { saveServerRecords } from "@/database/writeRecords";
@@ -19,6 +20,22 @@ export async function saveServerVoyage(connection: Connection, voyage: Voyage): 
     .returning("id")
     .executeTakeFirst();
   return storedRow !== undefined;
+}
+
+/**
+ * Ignores a voyage that can already contain a pending change, as after a lost push response. No audit
+ * entry acknowledges a voyage change, so the replay would apply it twice. Returns true if it was stored.
+ */
+async function savePulledVoyage(connection: Connection, voyage: Voyage): Promise<boolean> {
+  const pendingChanges = await listQueuedChanges(connection, {
+    voyageId: voyage.id,
+    passengerId: null,
+    state: "pending",
+  });
+  const canContainPendingChange = pendingChanges.some(
+    ({ change }) => (voyage.deviceVersions[change.deviceId] ?? 0) > change.baseVersion
+  );
+  return !canContainPendingChange && saveServerVoyage(connection, voyage);
 }
 
 /** Removes a voyage that the server no longer lists. One with queued changes is only marked as deleted. */
@@ -46,8 +63,7 @@ export async function saveVoyageList(connection: Connection, voyages: VoyageWith
 
   for (const { counts, ...voyage } of voyages) {
     const storedRow = storedRowsById.get(voyage.id);
-    if (voyage.version !== storedRow?.serverVersion) {
-      await saveServerVoyage(connection, voyage);
+    if (voyage.version !== storedRow?.serverVersion && (await savePulledVoyage(connection, voyage))) {
       await replayQueuedChanges(connection, voyage.id);
     }
     const serverCountsJson = JSON.stringify(counts);
@@ -76,7 +92,7 @@ async function filterNewerPassengers(connection: Connection, passengers: Passeng
 /** Stores a feed page with its cursor. Each audit entry acknowledges the queued change with the same id. */
 export async function savePassengerPage(connection: Connection, page: PassengerPage): Promise<void> {
   const voyageId = page.voyage.id;
-  const isVoyageUpdated = await saveServerVoyage(connection, page.voyage);
+  const isVoyageUpdated = await savePulledVoyage(connection, page.voyage);
   const { localJson } = await connection
     .updateTable("voyages")
     .set(page.hasMore ? { cursor: page.nextCursor } : { cursor: page.nextCursor, isDownloaded: 1 })
@@ -89,6 +105,7 @@ export async function savePassengerPage(connection: Connection, page: PassengerP
     passengers: await filterNewerPassengers(connection, page.passengers),
   });
   const acknowledgedIds = page.auditEntries.map(({ id }) => id);
+  await removeSupersededValues(connection, acknowledgedIds);
   await deleteQueuedChanges(connection, acknowledgedIds);
 
   // A change to the voyage, from either side, can alter the status of passengers outside the page.

@@ -71,6 +71,13 @@ export function createApiClient(http: HttpTransport, sessionManager: SessionMana
     return sessionManager.getSession().accessToken === accessToken;
   }
 
+  /** A late response to an earlier session must not end the current one. */
+  async function endSessionOfToken(accessToken: string): Promise<void> {
+    if (isCurrentAccessToken(accessToken)) {
+      await sessionManager.endSession("refreshRejected");
+    }
+  }
+
   /** Has no effect if another request or a new sign-in has replaced `rejectedAccessToken`. */
   async function refreshSession(rejectedAccessToken: string, { signal }: AxiosRequestConfig): Promise<void> {
     if (!isCurrentAccessToken(rejectedAccessToken)) {
@@ -86,16 +93,16 @@ export function createApiClient(http: HttpTransport, sessionManager: SessionMana
         await sessionManager.updateSession(tokens);
       }
     } catch (error) {
-      if (isPermanentApiError(error) && isCurrentAccessToken(rejectedAccessToken)) {
-        await sessionManager.endSession("refreshRejected");
-        throw new SessionEndedError(`The refresh was rejected with ${error.code}`);
+      if (!isPermanentApiError(error)) {
+        throw error;
       }
-      throw error;
+      await endSessionOfToken(rejectedAccessToken);
+      throw new SessionEndedError(`The refresh was rejected with ${error.code}`);
     }
   }
 
   const sendRequest: SendRequest = async (config, responseSchema) => {
-    const { accessToken } = sessionManager.getSession();
+    const { accessToken, user } = sessionManager.getSession();
     try {
       return await sendAuthorizedRequest(config, responseSchema);
     } catch (error) {
@@ -104,12 +111,16 @@ export function createApiClient(http: HttpTransport, sessionManager: SessionMana
       }
     }
     await refreshMutex.runExclusive(() => refreshSession(accessToken, config));
+    const refreshedSession = sessionManager.getSession();
+    if (refreshedSession.user.id !== user.id) {
+      throw new SessionEndedError(`The session of user ${user.id} ended during the request`);
+    }
     return sendAuthorizedRequest(config, responseSchema).catch(async (error: unknown) => {
-      if (isUnauthorizedError(error)) {
-        await sessionManager.endSession("refreshRejected");
-        throw new SessionEndedError("The refreshed access token was rejected");
+      if (!isUnauthorizedError(error)) {
+        throw error;
       }
-      throw error;
+      await endSessionOfToken(refreshedSession.accessToken);
+      throw new SessionEndedError("The refreshed access token was rejected");
     });
   };
 

@@ -12,18 +12,20 @@ export interface SyncScheduler {
   stop(): void;
   /** Syncs now, or directly after the sync in progress. */
   requestSync(): void;
-  /** Like `requestSync`, but syncs everything and resets the retry delay. */
+  /** Syncs everything now and resets the retry delay. It cancels a sync in progress, whose connection may be dead. */
   requestFullSync(): void;
+  /** Resolves when the sync in progress, and any that was requested during it, has finished. */
+  waitUntilIdle(): Promise<void>;
 }
 
 export function createSyncScheduler(
-  syncEngine: Pick<SyncEngine, "synchronize">,
+  syncEngine: Pick<SyncEngine, "synchronize" | "cancelSync">,
   syncStore: SyncStore
 ): SyncScheduler {
   let nextSyncTimer: ReturnType<typeof setTimeout> | undefined;
   let fullSyncTimer: ReturnType<typeof setInterval> | undefined;
   let isStarted = false;
-  let isSyncing = false;
+  let activeSyncs: Promise<void> | null = null;
   let isSyncRequested = false;
   let isFullSyncDue = true;
   let failureCount = 0;
@@ -35,9 +37,6 @@ export function createSyncScheduler(
   }
 
   function getNextDelayMs(): number {
-    if (isSyncRequested) {
-      return 0;
-    }
     if (failureCount > 0) {
       return calculateRetryDelayMs(failureCount);
     }
@@ -45,32 +44,49 @@ export function createSyncScheduler(
   }
 
   async function runSync(): Promise<void> {
-    clearTimeout(nextSyncTimer);
     const scope = getNextScope();
+    const isScheduled = !isSyncRequested;
     isFullSyncDue = false;
     isSyncRequested = false;
 
-    isSyncing = true;
     const result = await syncEngine.synchronize(scope);
-    isSyncing = false;
-
-    failureCount = result === "succeeded" ? 0 : failureCount + 1;
-    if (isStarted) {
-      nextSyncTimer = setTimeout(runSync, getNextDelayMs());
+    if (result === "succeeded") {
+      failureCount = 0;
+    } else if (isScheduled || failureCount === 0) {
+      // A requested sync does not increase the delay, so writes while offline do not raise it to the maximum.
+      failureCount += 1;
     }
+  }
+
+  async function runRequestedSyncs(): Promise<void> {
+    clearTimeout(nextSyncTimer);
+    do {
+      await runSync();
+    } while (isStarted && isSyncRequested);
+    activeSyncs = null;
+    if (isStarted) {
+      nextSyncTimer = setTimeout(startSyncUnlessActive, getNextDelayMs());
+    }
+  }
+
+  function startSyncUnlessActive(): void {
+    activeSyncs ??= runRequestedSyncs();
   }
 
   function requestSync(): void {
     isSyncRequested = true;
-    if (isStarted && !isSyncing) {
-      runSync();
+    if (isStarted) {
+      startSyncUnlessActive();
     }
   }
 
   function requestFullSync(): void {
-    failureCount = 0;
-    isFullSyncDue = true;
-    requestSync();
+    if (isStarted) {
+      failureCount = 0;
+      isFullSyncDue = true;
+      syncEngine.cancelSync();
+      requestSync();
+    }
   }
 
   function start(): void {
@@ -90,5 +106,5 @@ export function createSyncScheduler(
     clearInterval(fullSyncTimer);
   }
 
-  return { start, stop, requestSync, requestFullSync };
+  return { start, stop, requestSync, requestFullSync, waitUntilIdle: () => activeSyncs ?? Promise.resolve() };
 }

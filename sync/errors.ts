@@ -1,6 +1,6 @@
 const REQUEST_TIMEOUT = 408;
 const TOO_MANY_REQUESTS = 429;
-const FIRST_SERVER_ERROR = 500;
+const INTERNAL_SERVER_ERROR = 500;
 
 /** The API did not respond: no connection, a timeout, or a response from something else, such as a captive portal. */
 export class NetworkError extends Error {
@@ -29,8 +29,12 @@ export class ApiError extends Error {
 export function isPermanentApiError(error: unknown): error is ApiError {
   return (
     error instanceof ApiError &&
-    error.statusCode < FIRST_SERVER_ERROR &&
+    error.statusCode < INTERNAL_SERVER_ERROR &&
     error.statusCode !== REQUEST_TIMEOUT &&
     error.statusCode !== TOO_MANY_REQUESTS
   );
+}
+
+export function isInternalServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.statusCode === INTERNAL_SERVER_ERROR;
 }

@@ -1,6 +1,8 @@
+import { listQueuedChanges, requeueChange } from "@/database/changeQueue";
 import type { Feed } from "@/database/listFeeds";
 import { savePassengerPage, saveVoyageList } from "@/database/savePulledRecords";
-import { passengerPageSchema, voyageListResponseSchema } from "@/domain/schemas/api";
+import { type PassengerPage, passengerPageSchema, voyageListResponseSchema } from "@/domain/schemas/api";
+import { ApiError } from "@/sync/errors";
 import type { SyncContext } from "@/sync/types";
 
 /** A full page with signatures is about 1 MB after compression. */
@@ -11,24 +13,57 @@ export async function pullVoyageList({ api, database, signal }: SyncContext): Pr
   await database.write((connection) => saveVoyageList(connection, voyages));
 }
 
-/** Pulls the next page of `feed`. A page without news writes nothing, so it causes no render. */
-export async function pullPage(
-  { api, database, signal }: SyncContext,
-  feed: Feed
-): Promise<{ hasMore: boolean }> {
-  const page = await api.sendRequest(
-    {
-      url: `/voyages/${feed.voyageId}/passengers`,
-      params: { since: feed.cursor },
-      timeout: PAGE_TIMEOUT_MS,
-      signal,
-    },
-    passengerPageSchema
-  );
-  const isUpToDate =
-    feed.isDownloaded && page.passengers.length === 0 && page.voyage.version <= feed.voyageVersion;
-  if (!isUpToDate) {
-    await database.write((connection) => savePassengerPage(connection, page));
+/** Resolves to `null` if the server does not have the voyage. */
+async function requestPage(
+  { api, signal }: SyncContext,
+  feed: Feed,
+  timeoutMs: number
+): Promise<PassengerPage | null> {
+  try {
+    return await api.sendRequest(
+      {
+        url: `/voyages/${feed.voyageId}/passengers`,
+        params: { since: feed.cursor },
+        timeout: timeoutMs,
+        signal,
+      },
+      passengerPageSchema
+    );
+  } catch (error) {
+    if (error instanceof ApiError && error.code === "voyageNotFound") {
+      return null;
+    }
+    throw error;
   }
-  return { hasMore: page.hasMore };
+}
+
+/** An accepted change that the complete feed lacks was lost on the server, as in a database failover. */
+async function requeueUnacknowledgedChanges({ database }: SyncContext, voyageId: string): Promise<void> {
+  const lostChanges = await database.read((connection) =>
+    listQueuedChanges(connection, { voyageId, state: "accepted" })
+  );
+  for (const { change } of lostChanges) {
+    await database.write((connection) => requeueChange(connection, change));
+  }
+}
+
+function hasUpdates(page: PassengerPage, feed: Feed): boolean {
+  return !feed.isDownloaded || page.passengers.length > 0 || page.voyage.version > feed.voyageVersion;
+}
+
+/** Pulls the next page of `feed`. A page without updates writes nothing, so it causes no render. */
+export async function pullPage(
+  context: SyncContext,
+  feed: Feed,
+  timeoutMs = PAGE_TIMEOUT_MS
+): Promise<{ hasMore: boolean }> {
+  const page = await requestPage(context, feed, timeoutMs);
+  if (page && hasUpdates(page, feed)) {
+    await context.database.write((connection) => savePassengerPage(connection, page));
+  }
+  const hasMore = page?.hasMore ?? false;
+  if (!hasMore) {
+    await requeueUnacknowledgedChanges(context, feed.voyageId);
+  }
+  return { hasMore };
 }

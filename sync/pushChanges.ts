@@ -1,27 +1,38 @@
 import {
   deleteQueuedChanges,
+  findOldestAttemptCount,
   incrementAttempts,
   listPushableChanges,
   markAccepted,
   markRejected,
 } from "@/database/changeQueue";
+import { removeSupersededValues } from "@/database/removeSupersededValues";
 import { replayQueuedChanges } from "@/database/replayQueuedChanges";
 import { saveServerVoyage } from "@/database/savePulledRecords";
 import type { Connection } from "@/database/schema";
 import { MAX_PUSH_CHANGE_COUNT, type PushResult, pushResponseSchema } from "@/domain/schemas/api";
 import type { PendingChange } from "@/domain/schemas/pendingChange";
-import { isPermanentApiError } from "@/sync/errors";
+import { isInternalServerError, isPermanentApiError } from "@/sync/errors";
 import type { SyncContext } from "@/sync/types";
 
 /** Small enough to upload within `PUSH_TIMEOUT_MS` at 100 kbit/s. */
 const MAX_BATCH_JSON_LENGTH = 256 * 1024;
 const PUSH_TIMEOUT_MS = 30_000;
+/** Each failed attempt divides the batch size by this, until it fits a slow link or isolates a failing change. */
+const BATCH_SIZE_DIVISOR = 4;
+/** Limits the requests of one sync when the server fails on every change. */
+const MAX_SKIPPED_CHANGE_COUNT = 10;
 
 /** Returns the oldest pushable changes that fit one request, and always at least one if there is any. */
-async function readBatch(connection: Connection): Promise<PendingChange[]> {
+async function readBatch(connection: Connection, skippedIds: string[]): Promise<PendingChange[]> {
+  const attemptCount = await findOldestAttemptCount(connection, skippedIds);
+  if (attemptCount === null) {
+    return [];
+  }
+  const maxChangeCount = Math.max(1, Math.floor(MAX_PUSH_CHANGE_COUNT / BATCH_SIZE_DIVISOR ** attemptCount));
   const batch: PendingChange[] = [];
   let jsonLength = 0;
-  for (const change of await listPushableChanges(connection, MAX_PUSH_CHANGE_COUNT)) {
+  for (const change of await listPushableChanges(connection, maxChangeCount, skippedIds)) {
     jsonLength += JSON.stringify(change).length;
     if (batch.length > 0 && jsonLength > MAX_BATCH_JSON_LENGTH) {
       break;
@@ -59,6 +70,9 @@ async function sendBatch(
  * feed delivers. A voyage has no such records and no audit entry, so its result completes the change.
  */
 async function saveResults(connection: Connection, results: PushResult[]): Promise<void> {
+  const appliedIds = results.flatMap((result) => (result.outcome === "rejected" ? [] : result.id));
+  await removeSupersededValues(connection, appliedIds);
+
   const acceptedIds: string[] = [];
   for (const result of results) {
     if (result.outcome === "rejected") {
@@ -74,13 +88,28 @@ async function saveResults(connection: Connection, results: PushResult[]): Promi
   await markAccepted(connection, acceptedIds);
 }
 
-/** Pushes the queue in order until no pushable change is left. */
-export async function pushChanges(context: SyncContext): Promise<void> {
+/**
+ * Pushes the queue in order until no pushable change is left. If the server fails on a single change,
+ * the changes of other records are pushed before the error is thrown.
+ */
+export async function pushChanges(context: SyncContext, skippedIds: string[] = []): Promise<void> {
   const { database } = context;
-  let batch = await database.read(readBatch);
-  while (batch.length > 0) {
-    const results = await sendBatch(context, batch);
-    await database.write((connection) => saveResults(connection, results));
-    batch = await database.read(readBatch);
+  const readNextBatch = (): Promise<PendingChange[]> =>
+    database.read((connection) => readBatch(connection, skippedIds));
+
+  for (let batch = await readNextBatch(); batch.length > 0; batch = await readNextBatch()) {
+    try {
+      const results = await sendBatch(context, batch);
+      await database.write((connection) => saveResults(connection, results));
+    } catch (error) {
+      if (
+        isInternalServerError(error) &&
+        batch.length === 1 &&
+        skippedIds.length < MAX_SKIPPED_CHANGE_COUNT
+      ) {
+        await pushChanges(context, [...skippedIds, ...batch.map(({ id }) => id)]);
+      }
+      throw error;
+    }
   }
 }

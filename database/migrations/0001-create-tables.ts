@@ -78,6 +78,7 @@ const STATEMENTS = [
     changeJson TEXT NOT NULL
   ) STRICT`,
   "CREATE INDEX queuedChangesByState ON queuedChanges (state)",
+  "CREATE INDEX queuedChangesByRecord ON queuedChanges (passengerId, voyageId)",
 ];
 
 export const createTables: Migration = {
