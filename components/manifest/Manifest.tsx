@@ -27,7 +27,7 @@ export function Manifest({ details }: { details: VoyageDetails }): ReactNode {
         <EmptyState
           icon="people"
           title="Add or scan the first passenger"
-          message="Scan a passport to fill in the details, or type them in yourself."
+          message="Scan a passport to fill in the details, or add a passenger by hand."
         >
           <EmptyManifestButtons voyageId={voyage.id} />
         </EmptyState>

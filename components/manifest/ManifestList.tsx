@@ -47,7 +47,7 @@ export function ManifestList({ details, criteria, isFiltered, isKeyboardVisible 
     return null;
   }
   if (result.hasNoMatch) {
-    return <NoMatchState voyageId={criteria.voyageId} isCompact={isKeyboardVisible} />;
+    return <NoMatchState voyageId={criteria.voyageId} isKeyboardVisible={isKeyboardVisible} />;
   }
 
   const hasEntries = result.entries.length > 0;

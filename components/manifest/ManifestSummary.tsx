@@ -4,8 +4,8 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { ProgressBar } from "@/components/ProgressBar";
 import { TouchTarget } from "@/components/TouchTarget";
+import { formatCheckInCount } from "@/components/voyages/voyageLabels";
 import { ICON_SIZE, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
-import { TEXT_STYLES } from "@/constants/typography";
 import type { VoyageDetails } from "@/database/queries/voyages";
 import { formatCount } from "@/formatting/counts";
 import { useTheme } from "@/hooks/useTheme";
@@ -26,17 +26,19 @@ export function ManifestSummary({ details, onMissingDataPress }: Props): ReactNo
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} isTabular style={styles.count}>
-          {formatCount(counts.checkedIn)}
+        <View accessible aria-label={formatCheckInCount(counts)} style={styles.counts}>
+          <AppText variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} isTabular>
+            {`${formatCount(counts.checkedIn)} `}
+          </AppText>
           <AppText
             variant="secondary"
             color="secondaryText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.total}
           >
-            {` of ${formatCount(counts.total)} checked in`}
+            of {formatCount(counts.total)} checked&nbsp;in
           </AppText>
-        </AppText>
+        </View>
         {downloadState === "complete" && manifestCounts.missingData > 0 ? (
           <TouchTarget label={missingDataLabel} onPress={onMissingDataPress} style={styles.link}>
             <AppText variant="caption" font="bold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: -SPACING.xs,
   },
-  count: { flex: 1 },
-  total: { letterSpacing: 0, lineHeight: TEXT_STYLES.title.lineHeight },
+  counts: { flex: 1, flexDirection: "row", alignItems: "baseline", paddingVertical: SPACING.sm },
+  total: { flex: 1 },
   link: { flexDirection: "row" },
 });

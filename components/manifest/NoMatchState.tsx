@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -10,22 +10,24 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useManifestFilter } from "@/hooks/useManifestFilter";
 
 const TITLE = "No passengers match";
+/** In a shorter window, the illustration would push the text out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 780;
 
 interface Props {
   voyageId: string;
-  /** Fits the text between the search field and the keyboard. */
-  isCompact: boolean;
+  isKeyboardVisible: boolean;
 }
 
-export function NoMatchState({ voyageId, isCompact }: Props): ReactNode {
+export function NoMatchState({ voyageId, isKeyboardVisible }: Props): ReactNode {
   const { filter, selectionCount, clearFilter } = useManifestFilter(voyageId);
+  const windowHeight = useWindowDimensions().height;
   const isFiltered = selectionCount > 0;
   const message = isFiltered
     ? `Filters are on: ${describeFilter(filter)}.`
     : "Check the spelling, or try the cabin, booking code or passport number.";
   useAnnouncement(TITLE);
 
-  if (isCompact) {
+  if (isKeyboardVisible || windowHeight < MIN_ILLUSTRATED_WINDOW_HEIGHT) {
     return (
       <View style={styles.compact}>
         <Banner icon="search" tone="neutral" title={`${TITLE}.`} message={message} />

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native";
 import { EmptyState } from "@/components/EmptyState";
 import { DownloadProgress } from "@/components/manifest/DownloadProgress";
 import { RetrySyncButton } from "@/components/voyages/RetrySyncButton";
 import type { VoyageDetails } from "@/database/queries/voyages";
 import { type SyncFailure, useSyncFailure } from "@/hooks/useSyncFailure";
+import { useTheme } from "@/hooks/useTheme";
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   offline:
@@ -13,6 +15,7 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
 
 /** Fills the body of a `Screen` while `details.downloadState` is not `complete`. */
 export function VoyageDownloadState({ details }: { details: VoyageDetails }): ReactNode {
+  const { colors } = useTheme();
   const syncFailure = useSyncFailure();
   if (syncFailure === null) {
     return (
@@ -22,6 +25,7 @@ export function VoyageDownloadState({ details }: { details: VoyageDetails }): Re
         message="Stay connected for a moment. After that, this voyage works offline."
       >
         <DownloadProgress details={details} />
+        <ActivityIndicator color={colors.primary} />
       </EmptyState>
     );
   }

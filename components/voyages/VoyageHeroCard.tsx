@@ -23,13 +23,33 @@ interface Props {
   phase: keyof typeof PHASE_STYLES;
 }
 
+function BoardingProgress({ counts }: Pick<VoyageSummary, "counts">): ReactNode {
+  return (
+    <>
+      <View style={styles.counterRow}>
+        <AppText variant="counter" isTabular style={styles.text}>
+          {formatCount(counts.checkedIn)}
+        </AppText>
+        <AppText font="semibold" style={styles.text}>
+          of {formatCount(counts.total)} checked in
+        </AppText>
+      </View>
+      <View aria-hidden style={styles.progress}>
+        <ProgressBar label="Check-in progress" value={counts.checkedIn} maxValue={counts.total} isOnFill />
+      </View>
+      <StatusCounts counts={counts} isOnFill />
+    </>
+  );
+}
+
 export function VoyageHeroCard({ voyage, phase }: Props): ReactNode {
   const { counts } = voyage;
   const { phaseLabel, fill } = PHASE_STYLES[phase];
+  const countLabel = formatCheckInCount(counts);
   const downloadLabel = useDownloadLabel(voyage.downloadState, { isAutomatic: true });
 
   return (
-    <VoyageButton voyage={voyage} detailLabels={[phaseLabel, downloadLabel.text, formatCheckInCount(counts)]}>
+    <VoyageButton voyage={voyage} detailLabels={[phaseLabel, downloadLabel.text, countLabel]}>
       <HeroCard fill={fill}>
         <View style={styles.topRow}>
           <AppText variant="sectionLabel" style={styles.text}>
@@ -43,18 +63,13 @@ export function VoyageHeroCard({ voyage, phase }: Props): ReactNode {
         <AppText variant="secondary" style={styles.text}>
           {formatShipAndDates(voyage)}
         </AppText>
-        <View style={styles.counterRow}>
-          <AppText variant="counter" isTabular style={styles.text}>
-            {formatCount(counts.checkedIn)}
+        {counts.total > 0 ? (
+          <BoardingProgress counts={counts} />
+        ) : (
+          <AppText font="semibold" style={[styles.text, styles.emptyText]}>
+            {countLabel}
           </AppText>
-          <AppText font="semibold" style={styles.text}>
-            of {formatCount(counts.total)} checked in
-          </AppText>
-        </View>
-        <View aria-hidden style={styles.progress}>
-          <ProgressBar label="Check-in progress" value={counts.checkedIn} maxValue={counts.total} isOnFill />
-        </View>
-        <StatusCounts counts={counts} isOnFill />
+        )}
       </HeroCard>
     </VoyageButton>
   );
@@ -77,5 +92,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingTop: SPACING.md,
   },
+  emptyText: { paddingTop: SPACING.xl },
   progress: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
 });
