@@ -5,13 +5,14 @@ import type { NetworkMonitor } from "@/adapters/interfaces/system";
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: NetworkMonitor = {
-  subscribe(onConnect) {
+  subscribe(onChange) {
     let previousType: string | null = null;
     return NetInfo.addEventListener(({ isConnected, type }) => {
-      if (isConnected && type !== previousType) {
-        onConnect();
+      const currentType = isConnected ? type : null;
+      if (currentType !== previousType) {
+        previousType = currentType;
+        onChange();
       }
-      previousType = isConnected ? type : null;
     });
   },
 };

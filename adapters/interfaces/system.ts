@@ -17,8 +17,8 @@ export interface RandomSource {
 }
 
 export interface NetworkMonitor {
-  /** Calls `onConnect` when the device joins a network, whether or not that network reaches the internet. */
-  subscribe(onConnect: () => void): Unsubscribe;
+  /** Calls `onChange` when the device joins or leaves a network, whether or not it reaches the internet. */
+  subscribe(onChange: () => void): Unsubscribe;
 }
 
 export interface AppStateMonitor {

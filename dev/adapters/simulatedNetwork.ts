@@ -14,10 +14,10 @@ export const simulatedHttp: HttpTransport = {
 };
 
 export const simulatedNetwork: NetworkMonitor = {
-  subscribe: (onConnect) =>
+  subscribe: (onChange) =>
     simulationStore.subscribe((current, previous) => {
-      if (previous.isAirplaneMode && !current.isAirplaneMode) {
-        onConnect();
+      if (previous.isAirplaneMode !== current.isAirplaneMode) {
+        onChange();
       }
     }),
 };
