@@ -53,7 +53,7 @@ export function Sheet({ onClose, children, footer }: Props): ReactNode {
             onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
-              { backgroundColor: colors.sheet, paddingBottom: insets.bottom },
+              { backgroundColor: colors.sheet, paddingBottom: insets.bottom + SPACING.md },
               slideStyle,
             ]}
           >
@@ -69,7 +69,7 @@ export function Sheet({ onClose, children, footer }: Props): ReactNode {
             >
               {children}
             </ScrollView>
-            {footer ? <View style={styles.content}>{footer}</View> : null}
+            {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
   },
   handleArea: { alignItems: "center", paddingVertical: SPACING.md },
   handle: { width: 40, height: 5, borderRadius: RADIUS.pill },
-  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  footer: { paddingTop: SPACING.md },
 });
