@@ -1,17 +1,12 @@
 import { lowerFirst, upperFirst } from "es-toolkit";
-import { FIELD_LABELS } from "@/constants/labels";
 import type { DocumentCheck } from "@/domain/schemas/documentCheck";
-import type { Passenger, PassengerField } from "@/domain/schemas/passenger";
+import type { Passenger } from "@/domain/schemas/passenger";
 import { formatTimestamp } from "@/formatting/dates";
+import { formatFieldList } from "@/formatting/fieldLists";
 
 /** "Today at 13:42 by Jonas Lind", or `null` for a passenger who is not checked in. */
 export function describeCheckIn({ checkedInAt, checkedInByName }: Passenger, now: Date): string | null {
   return checkedInAt && `${upperFirst(formatTimestamp(checkedInAt, now))} by ${checkedInByName}`;
-}
-
-/** "date of birth, passport number" */
-export function formatFieldList(fields: readonly PassengerField[]): string {
-  return fields.map((field) => lowerFirst(FIELD_LABELS[field])).join(", ");
 }
 
 /** Returns why a check with the result `mismatch` failed. */
@@ -19,7 +14,7 @@ export function describeMismatch({ mismatchFields }: DocumentCheck): string {
   const differingFields = mismatchFields.filter((field) => field !== "chipSignature");
   const causes = [
     mismatchFields.includes("chipSignature") && "Data fails the chip’s signature",
-    differingFields.length > 0 && `Different ${formatFieldList(differingFields)}`,
+    differingFields.length > 0 && `Different ${lowerFirst(formatFieldList(differingFields))}`,
   ];
   return causes.filter(Boolean).join(". ");
 }

@@ -14,7 +14,7 @@ import { useTheme } from "@/hooks/useTheme";
 
 const ACTION_ICONS: Record<AuditEntry["action"], IconName> = {
   create: "person-add",
-  edit: "pencil",
+  edit: "person",
   delete: "trash",
   checkIn: "boat",
   undoCheckIn: "arrow-undo",

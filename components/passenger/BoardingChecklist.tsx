@@ -1,3 +1,4 @@
+import { lowerFirst } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Group } from "@/components/Group";
 import { ChecklistRow, ResultIcon } from "@/components/passenger/ChecklistRow";
@@ -8,8 +9,8 @@ import type { PassengerDetails } from "@/database/queries/passengerDetails";
 import { findCurrentSignature } from "@/domain/boardingRules";
 import { findFieldToComplete } from "@/domain/status/findFieldToComplete";
 import { getMissingFields } from "@/domain/status/requiredFields";
-import { formatFieldList } from "@/formatting/boarding";
 import { formatDate, formatShortTimestamp } from "@/formatting/dates";
+import { formatFieldList } from "@/formatting/fieldLists";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useIsNfcSupported } from "@/hooks/useIsNfcSupported";
 
@@ -43,7 +44,7 @@ function DetailsRow({ details: { passenger, voyage } }: Props): ReactNode {
     );
   }
   if (field) {
-    const subtitle = `Missing ${formatFieldList(getMissingFields(passenger))}`;
+    const subtitle = `Missing ${lowerFirst(formatFieldList(getMissingFields(passenger)))}`;
     return <ChecklistRow {...rowProps} subtitle={subtitle} action={{ label: "Add", tone: "amber" }} />;
   }
   return (

@@ -66,7 +66,8 @@ export function CheckedInSheet({ passenger, onClose }: Props): ReactNode {
         title={`${shortName} is checked in`}
         message={`${formatCabin(passenger.cabin)} · Saved on this phone, syncs by itself`}
         illustration={
-          <View style={[styles.ring, { backgroundColor: colors.greenContainer }]}>
+          <View style={styles.illustration}>
+            <View style={[styles.ring, { backgroundColor: colors.green }]} />
             <StatusDot status="green" size={68} />
           </View>
         }
@@ -90,5 +91,6 @@ export function CheckedInSheet({ passenger, onClose }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ring: { padding: SPACING.sm + SPACING.xxs, borderRadius: RADIUS.pill },
+  illustration: { padding: SPACING.sm + SPACING.xxs },
+  ring: { position: "absolute", inset: 0, borderRadius: RADIUS.pill, opacity: 0.14 },
 });

@@ -5,7 +5,6 @@ import { DocumentCheckSheet } from "@/components/passenger/DocumentCheckSheet";
 import type { PassengerDetails } from "@/database/queries/passengerDetails";
 import type { DocumentCheck } from "@/domain/schemas/documentCheck";
 import { findEffectiveCheck } from "@/domain/status/findEffectiveCheck";
-import { getNextStep } from "@/domain/status/getNextStep";
 import { describeMismatch } from "@/formatting/boarding";
 import { formatShortTimestamp } from "@/formatting/dates";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
@@ -27,12 +26,14 @@ export function DocumentCheckRow({ details, method, isSupported = true }: Props)
   if (!check) {
     const hasOutdatedCheck = documentChecks.some((earlierCheck) => earlierCheck.method === method);
     const subtitle = hasOutdatedCheck ? "Earlier check no longer counts" : uncheckedLabel;
-    const isNextStep = method === "mrz" && getNextStep(passenger) === "scanPassport";
+    const isCheckRequired = passenger.statusReasons.some(
+      (reason) => reason === "documentNotChecked" || reason === "documentRecheckRequired"
+    );
     return isSupported ? (
       <ChecklistRow
         {...row}
         subtitle={subtitle}
-        action={{ label: startLabel, tone: isNextStep ? "amber" : "primary" }}
+        action={{ label: startLabel, tone: method === "mrz" && isCheckRequired ? "amber" : "primary" }}
         onPress={() => startCheck(passenger)}
       />
     ) : (

@@ -1,3 +1,4 @@
+import { lowerFirst } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Banner } from "@/components/Banner";
 import { NameDifferenceBanner } from "@/components/passport/NameDifferenceBanner";
@@ -15,15 +16,15 @@ interface Props {
 
 function ReviewBanner({ details: { passenger } }: Props): ReactNode {
   const checkInText = describeCheckIn(passenger, useCurrentTime());
-  if (!needsReview(passenger)) {
+  if (!(checkInText && needsReview(passenger))) {
     return null;
   }
   return (
     <Banner
       tone={passenger.status}
       icon="boat"
-      title="Checked in, but no longer clear."
-      message={`${checkInText}. Fix what is listed above, or undo the check-in.`}
+      title="No longer clear to board."
+      message={`Checked in ${lowerFirst(checkInText)}. Fix what is listed above, or undo the check-in.`}
     />
   );
 }

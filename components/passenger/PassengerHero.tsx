@@ -14,6 +14,9 @@ import { formatQuantity } from "@/formatting/counts";
 import { formatFullName } from "@/formatting/passengers";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 
+/** A longer name gets a smaller style, so that the status reasons stay in view. */
+const MAX_TITLE_NAME_LENGTH = 36;
+
 function getHeadline(passenger: Passenger): string {
   if (passenger.checkedIn) {
     return needsReview(passenger) ? "Needs review" : "Checked in";
@@ -44,6 +47,8 @@ function listStatusLines(passenger: Passenger, now: Date): string[] {
 
 export function PassengerHero({ passenger }: { passenger: Passenger }): ReactNode {
   const now = useCurrentTime();
+  const name = formatFullName(passenger);
+  const nameVariant = name.length > MAX_TITLE_NAME_LENGTH ? "headline" : "title";
   const textStyle = { color: FILLS[passenger.status].content };
   const bookingValues = { Cabin: passenger.cabin ?? "None yet", Booking: passenger.bookingCode };
   return (
@@ -53,8 +58,8 @@ export function PassengerHero({ passenger }: { passenger: Passenger }): ReactNod
           <AppText variant="sectionLabel" style={textStyle}>
             {getHeadline(passenger)}
           </AppText>
-          <AppText role="heading" variant="title" style={[styles.name, textStyle]}>
-            {formatFullName(passenger)}
+          <AppText role="heading" variant={nameVariant} font="extrabold" style={[styles.name, textStyle]}>
+            {name}
           </AppText>
           {listStatusLines(passenger, now).map((line) => (
             <AppText key={line} variant="secondary" font="semibold" style={textStyle}>
@@ -83,7 +88,7 @@ export function PassengerHero({ passenger }: { passenger: Passenger }): ReactNod
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm + SPACING.xxs },
   summaryRow: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-  summary: { flex: 1, gap: SPACING.xxs },
+  summary: { flex: 1, gap: SPACING.xxs, paddingBottom: SPACING.xs },
   name: { paddingTop: SPACING.xs, paddingBottom: SPACING.xxs },
   bookingRow: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xxxl, rowGap: SPACING.sm },
   bookingValue: { maxWidth: "100%" },
