@@ -35,9 +35,13 @@ export function Sheet({ onClose, children, footer }: Props): ReactNode {
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) =>
-      translationY > CLOSE_DRAG_DISTANCE ? onClose() : offsetY.set(withTiming(0, SLIDE_TIMING))
-    );
+    .onEnd(({ translationY }) => {
+      // The sheet returns in any case, because onClose can ask for a confirmation and leave it open.
+      offsetY.set(withTiming(0, SLIDE_TIMING));
+      if (translationY > CLOSE_DRAG_DISTANCE) {
+        onClose();
+      }
+    });
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
