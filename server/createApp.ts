@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import compression from "compression";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
@@ -10,6 +11,9 @@ import { createHealthRouter } from "@/server/routes/createHealthRouter";
 import { createSyncRouter } from "@/server/routes/createSyncRouter";
 import { createVoyageRouter } from "@/server/routes/createVoyageRouter";
 import type { ServerStorage } from "@/server/storage/types";
+
+/** On feed pages these levels take about half the CPU time of the defaults, for under 10% more bytes. */
+const COMPRESSION_OPTIONS = { level: 3, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } } };
 
 export interface AppOptions {
   storage: ServerStorage;
@@ -32,7 +36,7 @@ export function createApp({ storage, logger, trustedProxyCount = 0 }: AppOptions
   const app = express();
   app.set("trust proxy", trustedProxyCount);
   app.set("etag", false);
-  app.use(createRequestLogger(logger), helmet(), compression(), disableCaching);
+  app.use(createRequestLogger(logger), helmet(), compression(COMPRESSION_OPTIONS), disableCaching);
   app.use(createHealthRouter(storage));
   app.use(createAuthRouter(storage));
   app.use(createVoyageRouter(storage));

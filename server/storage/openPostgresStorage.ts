@@ -22,6 +22,8 @@ function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    // With stale statistics, as after an import, compiling a feed query takes longer than running it.
+    options: "-c jit=off",
   });
   // An error event without a listener ends the process. A dropped connection emits one on its client,
   // and again on the pool if the client was idle. The pool then replaces the client.

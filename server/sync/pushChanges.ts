@@ -5,10 +5,16 @@ import { pendingChangeSchema } from "@/domain/schemas/pendingChange";
 import { describeValidationError } from "@/domain/schemas/primitives";
 import type { RejectionCode } from "@/domain/schemas/rejection";
 import type { StaffUser } from "@/domain/schemas/staffUser";
-import type { ServerStorage } from "@/server/storage/types";
-import { type ChangeSubmission, commitChanges } from "@/server/sync/commitChanges";
+import type { AccountStorage } from "@/server/storage/types";
+import type { CommitQueue } from "@/server/sync/CommitQueue";
+import type { ChangeSubmission } from "@/server/sync/commitChanges";
 
 const identifiedInputSchema = z.object({ id: z.string() });
+
+interface PushContext {
+  storage: AccountStorage;
+  commitQueue: CommitQueue;
+}
 
 function rejectMalformedChange(input: unknown, error: z.ZodError): PushResult {
   return {
@@ -25,11 +31,11 @@ function resolveAuthor(users: StaffUser[], authorId: string): StaffUser {
 }
 
 /**
- * Parses and applies `inputs` in order, with one transaction for each run of changes to the same voyage.
+ * Parses and applies `inputs` in order, in one batch for each run of changes to the same voyage.
  * Returns one result for each input.
  */
 export async function pushChanges(
-  storage: ServerStorage,
+  { storage, commitQueue }: PushContext,
   inputs: unknown[],
   sender: StaffUser
 ): Promise<PushResult[]> {
@@ -40,7 +46,7 @@ export async function pushChanges(
   for (const input of inputs) {
     const { data: change, error } = pendingChangeSchema.safeParse(input);
     if (error || change.voyageId !== batch[0]?.change.voyageId) {
-      results.push(...(await commitChanges(storage, batch)));
+      results.push(...(await commitQueue.commitBatch(batch)));
       batch = [];
     }
     if (error) {
@@ -51,5 +57,5 @@ export async function pushChanges(
       batch.push({ change, author, sender });
     }
   }
-  return [...results, ...(await commitChanges(storage, batch))];
+  return [...results, ...(await commitQueue.commitBatch(batch))];
 }

@@ -5,6 +5,7 @@ import { draftDelete, draftPassengerUpsert, draftVoyageUpsert } from "@/dev/seed
 import { TEST_USERS } from "@/dev/seed/seedTestUsers";
 import type { Voyage } from "@/domain/schemas/voyage";
 import type { ServerStorage } from "@/server/storage/types";
+import { CommitQueue } from "@/server/sync/CommitQueue";
 import { pushChanges } from "@/server/sync/pushChanges";
 import { createRemoteDevice, type RemoteDevice } from "@/test/support/api/createRemoteDevice";
 import { openTestStorage } from "@/test/support/api/openTestStorage";
@@ -31,16 +32,28 @@ beforeEach(async () => {
 });
 afterEach(() => jest.restoreAllMocks());
 
+function pushToNewInstance(changes, sender) {
+  return pushChanges({ storage, commitQueue: new CommitQueue(storage) }, changes, sender);
+}
+
 function setServerTime(time) {
   jest.spyOn(Date, "now").mockReturnValue(Date.parse(time));
 }
+
+it("applies a change once when several instances receive it concurrently", async () => {
+  const checkIn = buildCheckInChange(await device.addPassenger(voyage.id));
+
+  const responses = await Promise.all(range(4).map(() => pushToNewInstance([checkIn], agent)));
+
+  expect(responses.map(([{ record }]) => record.version)).toEqual([2, 2, 2, 2]);
+});
 
 it("increases updatedAt after the server clock goes back", async () => {
   const passenger = await device.addPassenger(voyage.id);
   const edits = ["9001", "9002"].map((cabin) => buildEditChange(passenger, { cabin }));
   setServerTime("2001-01-01T00:00:00Z");
 
-  const results = await pushChanges(storage, edits, agent);
+  const results = await pushToNewInstance(edits, agent);
 
   const incrementsMs = results.map(
     ({ record }) => Date.parse(record.updatedAt) - Date.parse(passenger.updatedAt)
@@ -54,11 +67,7 @@ it.each([
 ])("returns %s for birthDate 2027-06-04 at %s", async (outcome, time) => {
   setServerTime(time);
 
-  const results = await pushChanges(
-    storage,
-    [buildCreateChange(voyage.id, { birthDate: "2027-06-04" })],
-    agent
-  );
+  const results = await pushToNewInstance([buildCreateChange(voyage.id, { birthDate: "2027-06-04" })], agent);
 
   expect(results).toMatchObject([{ outcome }]);
 });
@@ -70,7 +79,7 @@ it.each([
 ])("applies a check-in with %j", async (overrides) => {
   const checkIn = { ...buildCheckInChange(await device.addPassenger(voyage.id)), ...overrides };
 
-  expect(await pushChanges(storage, [checkIn], agent)).toMatchObject([{ record: { checkedIn: true } }]);
+  expect(await pushToNewInstance([checkIn], agent)).toMatchObject([{ record: { checkedIn: true } }]);
 });
 
 it("restores a passenger whose booking code is truncated at a surrogate pair", async () => {
@@ -79,7 +88,7 @@ it("restores a passenger whose booking code is truncated at a surrogate pair", a
   await device.deletePassenger(passenger.id);
   await device.addPassenger(voyage.id, { bookingCode });
 
-  await pushChanges(storage, [buildCheckInChange(passenger)], agent);
+  await pushToNewInstance([buildCheckInChange(passenger)], agent);
 
   expect(await device.getPassenger(passenger.id)).toMatchObject({ checkedIn: true, deleted: false });
 });
@@ -132,8 +141,7 @@ it("keeps the stored counts equal to a recount after arbitrary batches", async (
       const { id: voyageId } = await device.addVoyage({ startDate: "2027-06-03" });
       const passengerIds = range(3).map(() => randomUUID());
       for (const steps of batches) {
-        await pushChanges(
-          storage,
+        await pushToNewInstance(
           steps.map((step) => buildStepChange(step, voyageId, passengerIds)),
           admin
         );
