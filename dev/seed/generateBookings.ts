@@ -65,13 +65,14 @@ export function generateBookings(
   const random = new SeededRandom(`bookings:${voyage.name}`);
   const bookingCodePrefix = voyage.name.replace(/[^A-Z]/g, "");
   const featuredCabins = featuredBookings.map(({ fields }) => fields.cabin);
+  const givenNamesBySurname = new Map<string, string[]>();
   const bookings = [...featuredBookings];
 
   for (const cabin of difference(listCabins(passengerCount), featuredCabins)) {
     if (bookings.length >= passengerCount) {
       break;
     }
-    const family = generateFamily(random, voyage.startDate);
+    const family = generateFamily(random, voyage.startDate, givenNamesBySurname);
     const { steps } = random.selectWeightedItem(stages);
     for (const passport of family) {
       const bookingCode = `${bookingCodePrefix}-${FIRST_BOOKING_NUMBER + bookings.length}`;

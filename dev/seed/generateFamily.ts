@@ -51,21 +51,40 @@ function listGenerationNames(
   return names.slice(startIndex, startIndex + GENERATION_NAME_COUNT);
 }
 
+/** Adds a second given name once every single name of the member's generation is used with this surname. */
+function generateGivenNames(random: SeededRandom, generationNames: string[], usedNames: string[]): string {
+  const unusedNames = difference(generationNames, usedNames);
+  if (unusedNames.length > 0) {
+    return random.selectItem(unusedNames);
+  }
+  const firstName = random.selectItem(generationNames);
+  return `${firstName} ${random.selectItem(difference(generationNames, [firstName]))}`;
+}
+
 function generateDocNumber(random: SeededRandom, pattern: string): string {
   return pattern
     .replaceAll("#", () => String(random.generateInteger(0, 9)))
     .replaceAll("?", () => random.selectItem(DOC_NUMBER_LETTERS));
 }
 
-/** Returns the passports of one to four people who share a cabin, adults first. */
-export function generateFamily(random: SeededRandom, startDate: IsoDate): Passport[] {
+/**
+ * Returns the passports of one to four people who share a cabin, adults first.
+ * Adds their names to `givenNamesBySurname`, so that later families avoid the same full names.
+ */
+export function generateFamily(
+  random: SeededRandom,
+  startDate: IsoDate,
+  givenNamesBySurname: Map<string, string[]>
+): Passport[] {
   const profile = random.selectWeightedItem(NATIONALITY_PROFILES);
   const passports: Passport[] = [];
   for (const member of generateMembers(random, profile)) {
-    const usedNames = passports.map(({ givenNames }) => givenNames);
+    const usedNames = givenNamesBySurname.get(member.surname) ?? [];
+    const givenNames = generateGivenNames(random, listGenerationNames(profile, member), usedNames);
+    givenNamesBySurname.set(member.surname, [...usedNames, givenNames]);
     const ageInDays = Math.round((member.age + random.generateNumber()) * DAYS_PER_YEAR);
     passports.push({
-      givenNames: random.selectItem(difference(listGenerationNames(profile, member), usedNames)),
+      givenNames,
       surname: member.surname,
       sex: member.sex,
       birthDate: addCalendarDays(startDate, -ageInDays),

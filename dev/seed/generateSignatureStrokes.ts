@@ -14,15 +14,15 @@ function parseGlyph(controlPoints: string): Stroke {
   });
 }
 
-const CAPITAL_GLYPHS = [
-  "0,-0.2 0.9,3.6 0.9,-0.6 1.7,3.2 1.9,-0.2",
-  "0.5,2.8 0.3,-0.8 0.1,3 1.8,3.2 1.5,1.6 0.3,1.4 1.8,-0.2",
-  "1.5,2.2 1.4,3.4 0,2.6 -0.1,-0.3 1.5,0",
-  "0,1.4 1.5,2.6 0.8,3.6 0.6,-0.2 -0.4,0 0.2,0.6 1.6,-0.3",
-  "0,0 1.5,2.8 0.4,3.4 0.5,1.8 1.7,0.4 0.2,-0.4 0.3,0.5 1.7,0",
-].map(parseGlyph);
-
-const LOWERCASE_GLYPHS = [
+/** Letters with a similar cursive shape share a glyph. */
+const GLYPHS = [
+  { letters: "A", glyph: parseGlyph("-0.3,-1.4 0.9,4 1.4,-0.6 -0.2,1.2 1.7,0.5") },
+  { letters: "BDKPR", glyph: parseGlyph("0.5,2.8 0.3,-0.8 0.1,3 1.8,3.2 1.5,1.6 0.3,1.4 1.8,-0.2") },
+  { letters: "CEGOQ", glyph: parseGlyph("1.5,2.2 1.4,3.4 0,2.6 -0.1,-0.3 1.5,0") },
+  { letters: "FIJTZ", glyph: parseGlyph("-0.6,2.4 1.2,3.2 0.9,2 0.8,-1 -0.3,-0.5 1.3,0.4") },
+  { letters: "HMNUVWXY", glyph: parseGlyph("0,-0.2 0.9,3.6 0.9,-0.6 1.7,3.2 1.9,-0.2") },
+  { letters: "L", glyph: parseGlyph("0,1.4 1.5,2.6 0.8,3.6 0.6,-0.2 -0.4,0 0.2,0.6 1.6,-0.3") },
+  { letters: "S", glyph: parseGlyph("0,0 1.5,2.8 0.4,3.4 0.5,1.8 1.7,0.4 0.2,-0.4 0.3,0.5 1.7,0") },
   { letters: "bfhkl", glyph: parseGlyph("0.8,1.8 0.5,3 0.1,1.8 0.4,-0.2 0.8,0") },
   { letters: "dt", glyph: parseGlyph("0.4,0.8 0.5,2.8 0.4,0.2 0.8,-0.1") },
   { letters: "gjpqyz", glyph: parseGlyph("0.6,1.4 0.7,-1.4 0.1,-2 0,-0.9 0.9,0.1") },
@@ -33,7 +33,7 @@ const LOWERCASE_GLYPHS = [
 const DEFAULT_GLYPH = parseGlyph("0.5,1.4 0.6,-0.3");
 
 function findGlyph(letter: string): Stroke {
-  return LOWERCASE_GLYPHS.find(({ letters }) => letters.includes(letter))?.glyph ?? DEFAULT_GLYPH;
+  return GLYPHS.find(({ letters }) => letters.includes(letter))?.glyph ?? DEFAULT_GLYPH;
 }
 
 function interpolatePoint(start: StrokePoint, end: StrokePoint, fraction: number): StrokePoint {
@@ -55,12 +55,12 @@ function getEndX(stroke: Stroke): number {
   return stroke.at(-1)?.x ?? 0;
 }
 
-/** Joins a capital, the next few letters of `word` and a trailing line. */
+/** Joins the first few letters of `word` and a trailing line. */
 function generateWordStroke(random: SeededRandom, word: string, startX: number): Stroke {
-  const letters = [...deburr(word).toLowerCase().slice(1, random.generateInteger(4, 7))];
+  const letters = [...deburr(word).slice(0, random.generateInteger(4, 7))];
   const points: StrokePoint[] = [];
   let offsetX = startX;
-  for (const glyph of [random.selectItem(CAPITAL_GLYPHS), ...letters.map(findGlyph)]) {
+  for (const glyph of letters.map(findGlyph)) {
     for (const { x, y } of glyph) {
       points.push({ x: offsetX + x, y: y + random.generateNumber(-JITTER, JITTER) });
     }
