@@ -128,12 +128,10 @@ export async function saveServerRecords(connection: Connection, records: Passeng
       .insertInto("passengers")
       .values(batch)
       .onConflict((conflict) =>
-        conflict
-          .column("id")
-          .doUpdateSet(({ ref }) => ({
-            serverJson: ref("excluded.serverJson"),
-            serverVersion: ref("excluded.serverVersion"),
-          }))
+        conflict.column("id").doUpdateSet(({ ref }) => ({
+          serverJson: ref("excluded.serverJson"),
+          serverVersion: ref("excluded.serverVersion"),
+        }))
       )
       .execute();
   }
