@@ -6,11 +6,11 @@ import { z } from "zod";
 import { AppText } from "@/components/AppText";
 import { Button, ButtonRow } from "@/components/Button";
 import { ChipReadLayout } from "@/components/chipRead/ChipReadLayout";
-import { ScanPassportButton } from "@/components/chipRead/ScanPassportButton";
 import { DateField } from "@/components/form/DateField";
 import { TextField } from "@/components/form/TextField";
 import { HeroCard } from "@/components/HeroCard";
 import { Icon } from "@/components/Icon";
+import { openPassportScan } from "@/components/passenger/navigation";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { FILLS } from "@/constants/colors";
 import { FIELD_LABELS } from "@/constants/labels";
@@ -53,7 +53,12 @@ export function AccessKeyStep({ passenger, initialValues, onSubmit }: Props): Re
       passenger={passenger}
       footer={
         <ButtonRow>
-          <ScanPassportButton passenger={passenger} variant="secondary" />
+          <Button
+            label="Scan passport"
+            variant="secondary"
+            flexGrow={1}
+            onPress={() => openPassportScan(passenger)}
+          />
           <Button label="Start reading" flexGrow={1} onPress={submitForm} />
         </ButtonRow>
       }

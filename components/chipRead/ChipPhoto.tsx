@@ -1,8 +1,6 @@
 import { Image } from "expo-image";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
-import { createPhotoDataUri } from "@/chip/photo/createPhotoDataUri";
-import type { FaceImage } from "@/chip/types";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
@@ -11,26 +9,13 @@ import { SheetHeading } from "@/components/SheetHeading";
 import { TouchTarget } from "@/components/TouchTarget";
 import { FIXED_COLORS } from "@/constants/colors";
 import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
+import type { ChipPhotoState } from "@/hooks/useChipPhoto";
 
-/** Decoding blocks the JavaScript thread, so the result is drawn first. */
-const DECODE_DELAY_MS = 100;
 /** A passport photo is 35 × 45 mm. */
 const ASPECT_RATIO = 35 / 45;
 const FRAME_WIDTH = { narrow: 92, regular: 132 };
 const MIN_REGULAR_WINDOW_WIDTH = 360;
 const ENLARGED_WINDOW_FRACTION = 0.54;
-
-/** Returns `undefined` while the photo is decoded, and `null` if there is none to display. */
-function usePhotoUri(faceImage: FaceImage | null): string | null | undefined {
-  const [uri, setUri] = useState<string | null>();
-  useEffect(() => {
-    if (faceImage) {
-      const timer = setTimeout(() => setUri(createPhotoDataUri(faceImage)), DECODE_DELAY_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [faceImage]);
-  return faceImage ? uri : null;
-}
 
 /** `cachePolicy="none"` keeps the photo off the disk. `placeholder`, `useImage` and `loadAsync` would not. */
 function UncachedPhoto({ uri, onError }: { uri: string; onError?: () => void }): ReactNode {
@@ -47,24 +32,22 @@ function UncachedPhoto({ uri, onError }: { uri: string; onError?: () => void }):
   );
 }
 
-export function ChipPhoto({ faceImage }: { faceImage: FaceImage | null }): ReactNode {
+export function ChipPhoto({ photo }: { photo: ChipPhotoState }): ReactNode {
   const { width, height } = useWindowDimensions();
-  const uri = usePhotoUri(faceImage);
-  const [hasLoadError, setHasLoadError] = useState(false);
   const [isEnlarged, setIsEnlarged] = useState(false);
   const frameStyle = [
     styles.frame,
     { width: width < MIN_REGULAR_WINDOW_WIDTH ? FRAME_WIDTH.narrow : FRAME_WIDTH.regular },
   ];
 
-  if (uri === undefined) {
+  if (photo.status === "decoding") {
     return (
       <View style={frameStyle}>
         <ActivityIndicator aria-label="Loading the photo" color={FIXED_COLORS.white} />
       </View>
     );
   }
-  if (uri === null || hasLoadError) {
+  if (photo.status !== "decoded") {
     return (
       <View style={frameStyle}>
         <Icon name="image-outline" size={ICON_SIZE.xl} color={FIXED_COLORS.white} />
@@ -75,7 +58,7 @@ export function ChipPhoto({ faceImage }: { faceImage: FaceImage | null }): React
           maxFontSizeMultiplier={1.2}
           style={styles.message}
         >
-          {faceImage ? "Photo can’t be displayed" : "No photo from the chip"}
+          {photo.status === "missing" ? "No chip photo" : "Photo can’t be displayed"}
         </AppText>
       </View>
     );
@@ -83,7 +66,7 @@ export function ChipPhoto({ faceImage }: { faceImage: FaceImage | null }): React
   return (
     <>
       <TouchTarget label="Enlarge the chip photo" onPress={() => setIsEnlarged(true)} style={frameStyle}>
-        <UncachedPhoto uri={uri} onError={() => setHasLoadError(true)} />
+        <UncachedPhoto uri={photo.uri} onError={photo.onLoadError} />
         <View style={styles.badge}>
           <Icon name="expand" size={ICON_SIZE.sm} color={FIXED_COLORS.white} />
         </View>
@@ -95,7 +78,7 @@ export function ChipPhoto({ faceImage }: { faceImage: FaceImage | null }): React
         >
           <SheetHeading title="Chip photo" message="Compare it with the passenger. It is never saved." />
           <View style={[styles.enlarged, { height: height * ENLARGED_WINDOW_FRACTION }]}>
-            <UncachedPhoto uri={uri} />
+            <UncachedPhoto uri={photo.uri} />
           </View>
         </Sheet>
       ) : null}

@@ -4,11 +4,11 @@ import type { ChipReadFailure } from "@/chip/types";
 import { Button, ButtonRow } from "@/components/Button";
 import { ChipReadLayout } from "@/components/chipRead/ChipReadLayout";
 import { IllustratedHeading } from "@/components/chipRead/IllustratedHeading";
-import { ScanPassportButton } from "@/components/chipRead/ScanPassportButton";
 import { Group } from "@/components/Group";
 import type { IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { openPassportScan } from "@/components/passenger/navigation";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { CHIP_READ_TITLES } from "@/constants/chipReadLabels";
 import type { FillName } from "@/constants/colors";
@@ -102,7 +102,7 @@ export function FailureStep({ passenger, failure, onRetry, onEditKey }: Props): 
     failure === "accessDenied" ? (
       <ButtonRow>
         <Button label="Correct details" variant="secondary" flexGrow={1} onPress={onEditKey} />
-        <ScanPassportButton passenger={passenger} variant="primary" />
+        <Button label="Scan passport" flexGrow={1} onPress={() => openPassportScan(passenger)} />
       </ButtonRow>
     ) : (
       <ButtonRow>

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import type { NfcAvailability } from "@/adapters/interfaces/nfcReader";
 import { Button, ButtonRow } from "@/components/Button";
 import { ChipReadLayout } from "@/components/chipRead/ChipReadLayout";
-import { ScanPassportButton } from "@/components/chipRead/ScanPassportButton";
 import { EmptyState } from "@/components/EmptyState";
+import { openPassportScan } from "@/components/passenger/navigation";
 import type { Passenger } from "@/domain/schemas/passenger";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAdapters } from "@/hooks/useServices";
@@ -47,7 +47,7 @@ export function NfcUnavailableStep({ passenger, availability }: Props): ReactNod
           {availability === "off" ? (
             <Button label="Open NFC settings" flexGrow={1} onPress={openSettings} />
           ) : (
-            <ScanPassportButton passenger={passenger} variant="primary" />
+            <Button label="Scan passport" flexGrow={1} onPress={() => openPassportScan(passenger)} />
           )}
         </ButtonRow>
       }

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import Svg, { Circle, Ellipse, G, Path, Rect, Text } from "react-native-svg";
-import { FILLS, TONES } from "@/constants/colors";
+import { FILLS, FIXED_COLORS, TONES } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
 import { FONT_FAMILIES, TEXT_STYLES } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
@@ -39,7 +39,15 @@ function PassportDrawing(): ReactNode {
   return (
     <G transform="translate(98 124) rotate(-9)">
       <Rect x={-59} y={-76} width={118} height={160} rx={12} fill={FILLS.navy.edge} />
-      <Rect x={-59} y={-81} width={118} height={160} rx={12} fill={FILLS.navy.surface} />
+      <Rect
+        x={-59}
+        y={-81}
+        width={118}
+        height={160}
+        rx={12}
+        fill={FILLS.navy.surface}
+        stroke={FIXED_COLORS.translucentWhite}
+      />
       <Text
         y={-49}
         textAnchor="middle"

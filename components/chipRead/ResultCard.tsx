@@ -10,6 +10,7 @@ import { SPACING } from "@/constants/layout";
 import type { PassportComparison } from "@/domain/documents/comparePassport";
 import { formatFieldList } from "@/formatting/fieldLists";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useChipPhoto } from "@/hooks/useChipPhoto";
 
 const APPEARANCES = {
   match: { title: "Verified", titleVariant: "largeTitle", icon: "shield-checkmark", fill: "green" },
@@ -25,9 +26,9 @@ interface Props {
   faceImage: FaceImage | null;
 }
 
-function describeResult({ comparison: { result, mismatchFields }, faceImage }: Props): string {
+function describeResult({ result, mismatchFields }: PassportComparison, hasPhoto: boolean): string {
   if (result === "match") {
-    return `Check that the ${faceImage ? "photo" : "printed photo"} shows this passenger.`;
+    return `Check that the ${hasPhoto ? "photo" : "printed photo"} shows this passenger.`;
   }
   if (result === "unconfirmed") {
     return "Check that this is the passenger’s passport.";
@@ -42,16 +43,17 @@ function describeResult({ comparison: { result, mismatchFields }, faceImage }: P
     .join(" ");
 }
 
-export function ResultCard(props: Props): ReactNode {
+export function ResultCard({ comparison, faceImage }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const { title, titleVariant, icon, fill } = APPEARANCES[props.comparison.result];
+  const { title, titleVariant, icon, fill } = APPEARANCES[comparison.result];
   const color = FILLS[fill].content;
-  const message = describeResult(props);
+  const photo = useChipPhoto(faceImage);
+  const message = describeResult(comparison, photo.status === "decoding" || photo.status === "decoded");
   useAnnouncement(`${title}. ${message}`);
 
   return (
     <HeroCard fill={fill} contentStyle={styles.card}>
-      <ChipPhoto faceImage={props.faceImage} />
+      <ChipPhoto photo={photo} />
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Icon name={icon} size={RESULT_ICON_SIZE} color={color} />
         <AppText role="heading" variant={titleVariant} style={{ color }}>

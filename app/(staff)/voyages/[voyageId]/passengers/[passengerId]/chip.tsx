@@ -20,8 +20,5 @@ export default function ChipReadScreen(): ReactNode {
   if (details === null || details.passenger.deleted) {
     return <PassengerNotAvailable voyageId={voyageId} />;
   }
-  // A scan with another access key restarts the flow.
-  return (
-    <ChipReadFlow key={JSON.stringify(passport?.accessKey)} details={details} scannedPassport={passport} />
-  );
+  return <ChipReadFlow details={details} scannedPassport={passport} />;
 }
