@@ -1,8 +1,11 @@
 import type { Services } from "@/commands/createServices";
 import type { ManifestEntry } from "@/database/queries/manifest";
 import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
-import { findScanCandidates, type ScanCandidates } from "@/database/queries/scanCandidates";
-import { findVoyageDetails } from "@/database/queries/voyages";
+import {
+  findScanCandidates,
+  isVoyageDownloaded,
+  type ScanCandidates,
+} from "@/database/queries/scanCandidates";
 import type { Connection } from "@/database/schema";
 import { toIsoDate } from "@/domain/dates";
 import { comparePassport, toPassportFields } from "@/domain/documents/comparePassport";
@@ -72,7 +75,7 @@ async function lookUpPassenger(
   if (result) {
     return result;
   }
-  const isDownloadComplete = (await findVoyageDetails(connection, voyageId))?.downloadState === "complete";
+  const isDownloadComplete = await isVoyageDownloaded(connection, voyageId);
   return { kind: "unresolved", passport, matchedBy, entries, isDownloadComplete };
 }
 

@@ -49,7 +49,7 @@ export function DateField({ name, label, warning, hint, maximumDate, ...inputPro
     <FieldLayout label={label} warning={warning} hint={hint} error={error?.message}>
       <Input
         aria-label={label}
-        placeholder="DD MMM YYYY"
+        placeholder="dd mmm yyyy"
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}

@@ -13,7 +13,7 @@ import { sexSchema } from "@/domain/schemas/passenger";
 import type { PassengerFormValues } from "@/domain/schemas/passengerForm";
 
 const SEX_OPTIONS = sexSchema.options.map((value) => ({ value, label: SEX_LABELS[value] }));
-const SINGLE_NAME_HINT = `Only one name? It is the surname. Enter ${NO_GIVEN_NAMES} here.`;
+const SINGLE_NAME_HINT = `One name only? Enter ${NO_GIVEN_NAMES} here and the name below.`;
 
 export function IdentityFields({ focusedField, today }: SectionProps & { today: IsoDate }): ReactNode {
   const { getFieldProps, getTextFieldProps } = useFieldProps(focusedField);

@@ -65,7 +65,7 @@ export function ScannedPassengerForm({ voyage, passport }: Props): ReactNode {
         <Banner
           icon="scan"
           title="Filled in from the passport."
-          message="Check the spelling of the name and add the place of birth."
+          message="Check the name and add the place of birth."
         />
       }
       confirmSave={confirmMismatch}

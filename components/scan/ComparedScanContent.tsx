@@ -21,7 +21,7 @@ function describeResult({ kind, details }: ComparedScanResult): { title: string;
     case "mismatch":
       return {
         title: STATUS_REASON_LABELS.documentMismatch,
-        message: `Check the marked values on the photo page. Confirming turns the status of ${name} red.`,
+        message: `Check the marked values on the photo page. If you confirm, ${name} cannot board.`,
       };
     case "unconfirmed":
       return {
@@ -64,7 +64,7 @@ export function ComparedScanActions({ result, scan }: Props): ReactNode {
   return (
     <Button
       label={isMismatch ? "Confirm mismatch" : `Continue with ${formatFullName(result.details.passenger)}`}
-      variant={isMismatch ? "destructive" : "secondary"}
+      variant={isMismatch && result.otherEntries.length === 0 ? "destructive" : "secondary"}
       isBusy={scan.isBusy}
       onPress={() => scan.saveCheck(result)}
     />

@@ -44,7 +44,7 @@ export function InvalidScanContent({ result }: { result: InvalidScanResult }): R
       <SheetHeading
         illustration={<IconTile icon="scan" fill="amber" size={56} />}
         title="Passport not read"
-        message="Compare the characters below with the passport. 0 and O, 1 and I are easy to mix up. Nothing was saved."
+        message="Nothing was saved. Compare the characters below with the passport, especially 0 and O, 1 and I."
       />
       <Group>
         {listInvalidParts(result).map(({ label, text }) => (

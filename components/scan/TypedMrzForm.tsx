@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useRef, useState } from "react";
 import { FormProvider, useForm, useFormState } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button, ButtonRow } from "@/components/Button";
 import { FormScrollView } from "@/components/form/FormScrollView";
@@ -18,6 +18,8 @@ import { useUnsavedChangesGuard } from "@/hooks/useDiscardConfirmation";
 import { usePassportScan } from "@/hooks/usePassportScan";
 import { useAdapters } from "@/hooks/useServices";
 
+const MIN_GUIDE_TEXT_WIDTH = 112;
+
 interface Props {
   voyageId: string;
   passengerId?: string;
@@ -26,6 +28,7 @@ interface Props {
 
 export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactNode {
   const { haptics } = useAdapters();
+  const { fontScale } = useWindowDimensions();
   const form = useForm({
     resolver: zodResolver(typedMrzSchema),
     defaultValues: { firstLine: "", secondLine: "" },
@@ -72,7 +75,7 @@ export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactN
         <Group>
           <View style={styles.guide}>
             <PhotoPageDrawing />
-            <View style={styles.guideText}>
+            <View style={[styles.guideText, { flexBasis: MIN_GUIDE_TEXT_WIDTH * fontScale }]}>
               <AppText font="bold">Copy the two lines</AppText>
               <AppText variant="secondary" color="secondaryText">
                 They are at the bottom of the photo page.
@@ -85,7 +88,7 @@ export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactN
             ref={firstLineRef}
             name="firstLine"
             label="Line 1"
-            hint="Skip the <<< at the end"
+            hint="You can skip the <<< at the end"
             placeholder="Starts with P, then the country and name"
             autoFocus
             enterKeyHint="next"
@@ -97,7 +100,7 @@ export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactN
             ref={secondLineRef}
             name="secondLine"
             label="Line 2"
-            hint="One < is enough for the last <<<"
+            hint="One < is enough for the long row of <<<"
             placeholder="Starts with the passport number"
             enterKeyHint="go"
             onFocus={() => setActiveLine("secondLine")}
@@ -112,6 +115,12 @@ export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactN
 }
 
 const styles = StyleSheet.create({
-  guide: { flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.md },
-  guideText: { flex: 1, gap: SPACING.xxs },
+  guide: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.md,
+  },
+  guideText: { flexGrow: 1, flexShrink: 1, gap: SPACING.xxs },
 });

@@ -81,6 +81,9 @@ export function UnresolvedScanActions({ result, scan }: Props): ReactNode {
   if (!result.isDownloadComplete) {
     return <Button label="Try again" icon="refresh" isBusy={scan.isBusy} onPress={scan.repeatLookup} />;
   }
+  if (result.matchedBy === "docNumber") {
+    return null;
+  }
   return (
     <Button
       label="Add as new passenger"

@@ -46,17 +46,32 @@ export async function findScanCandidates(
   excludedPassengerId: string | null = null
 ): Promise<ScanCandidates> {
   const query = selectVoyageEntries(connection, voyageId).where("passengerId", "is not", excludedPassengerId);
+  // SQLite scans the whole voyage unless the index covers the query, as it does this subquery.
+  const selectByIndex = (column: "docNumber" | "birthDate", value: string): EntryQuery =>
+    connection
+      .selectFrom("manifestEntries")
+      .where("passengerId", "in", query.select("passengerId").where(column, "=", value));
 
-  const docNumberMatches = await readManifestEntries(query.where("docNumber", "=", passport.docNumber));
+  const docNumberMatches = await readManifestEntries(selectByIndex("docNumber", passport.docNumber));
   if (docNumberMatches.length > 0) {
     return { matchedBy: "docNumber", entries: docNumberMatches };
   }
   const birthDateMatches = passport.birthDate
-    ? await readEntriesWithName(query.where("birthDate", "=", passport.birthDate), passport)
+    ? await readEntriesWithName(selectByIndex("birthDate", passport.birthDate), passport)
     : [];
   if (birthDateMatches.length > 0) {
     return { matchedBy: "nameAndBirthDate", entries: birthDateMatches };
   }
   const nameMatches = await readEntriesWithName(filterByFirstWords(query, passport), passport);
   return { matchedBy: "name", entries: nameMatches };
+}
+
+/** Until this is true, a lookup without candidates does not prove that the passenger is not on the voyage. */
+export async function isVoyageDownloaded(connection: Connection, voyageId: string): Promise<boolean> {
+  const row = await connection
+    .selectFrom("voyages")
+    .select("isDownloaded")
+    .where("id", "=", voyageId)
+    .executeTakeFirst();
+  return row?.isDownloaded === 1;
 }
