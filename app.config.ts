@@ -36,6 +36,15 @@ const config: ExpoConfig = {
     ["expo-sqlite", { useSQLCipher: true }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
+      "expo-camera",
+      {
+        cameraPermission: "Pierside uses the camera to read booking QR codes and passports.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ["expo-mlkit-ocr", { iosEngine: "vision" }],
+    [
       "react-native-nfc-manager",
       {
         nfcPermission: "Pierside reads the passport’s chip to confirm the passenger’s identity.",
