@@ -1,4 +1,5 @@
 import type { NextFunction, Request, Response } from "express";
+import { hasPermission, type Permission } from "@/domain/permissions";
 import type { StaffUser } from "@/domain/schemas/staffUser";
 import { hashToken } from "@/server/auth/tokens";
 import { ApiError } from "@/server/http/ApiError";
@@ -16,7 +17,10 @@ type AuthenticationHandler = (
 ) => Promise<void>;
 
 /** Reads the user on every request, so that a role change or a deactivation applies immediately. */
-export function requireUser(storage: SessionStorage): AuthenticationHandler {
+export function requireUser(
+  storage: SessionStorage,
+  permission: Permission = "boardPassengers"
+): AuthenticationHandler {
   return async (request, response, next) => {
     const accessToken = request.get("Authorization")?.match(BEARER_PATTERN)?.[1];
     if (!accessToken) {
@@ -26,6 +30,9 @@ export function requireUser(storage: SessionStorage): AuthenticationHandler {
     const user = await storage.findSessionUser(accessTokenHash, new Date());
     if (!user) {
       throw new ApiError("unauthorized", "accessToken is unknown, expired or revoked");
+    }
+    if (!hasPermission(user, permission)) {
+      throw new ApiError("forbidden", `Role ${user.role} lacks the permission ${permission}`);
     }
     response.locals.user = user;
     response.locals.accessTokenHash = accessTokenHash;
