@@ -90,7 +90,8 @@ async function applySubmission(buffer: RecordBuffer, submission: ChangeSubmissio
   }
 }
 
-async function applySubmissions(
+/** Has the contract of `commitChanges`, for a caller that already holds the voyage's lock. */
+export async function applySubmissions(
   transaction: VoyageTransaction,
   submissions: ChangeSubmission[]
 ): Promise<PushResult[]> {
