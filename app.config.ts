@@ -15,19 +15,30 @@ const config: ExpoConfig = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: { NSLocalNetworkUsageDescription: "Pierside syncs with its server on the ship’s network." },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: "#ffffff" },
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WAKE_LOCK",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
   plugins: [
+    [
+      "@sentry/react-native/expo",
+      { organization: process.env.SENTRY_ORG ?? "", project: process.env.SENTRY_PROJECT ?? "" },
+    ],
     ["expo-router", { sitemap: false }],
     [
       "expo-splash-screen",

@@ -7,6 +7,7 @@ const REACT_NATIVE_PACKAGES = [
   "@react-native",
   "expo",
   "@expo",
+  "@sentry/react-native",
   "@shopify/flash-list",
   "standard-navigation",
 ];

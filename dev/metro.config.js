@@ -1,9 +1,8 @@
 const { dirname } = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
-const projectDirectory = dirname(require.resolve("./package.json"));
-const config = getDefaultConfig(projectDirectory);
-config.watchFolders.push(dirname(projectDirectory));
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(dirname(__dirname));
 config.resolver.assetExts.push("wasm");
 
 module.exports = config;
