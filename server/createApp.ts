@@ -8,6 +8,9 @@ import { createErrorHandler } from "@/server/http/createErrorHandler";
 import { createRequestLogger } from "@/server/http/createRequestLogger";
 import { createAuthRouter } from "@/server/routes/createAuthRouter";
 import { createHealthRouter } from "@/server/routes/createHealthRouter";
+import { createImportRouter } from "@/server/routes/createImportRouter";
+import { createSearchRouter } from "@/server/routes/createSearchRouter";
+import { createStaffRouter } from "@/server/routes/createStaffRouter";
 import { createSyncRouter } from "@/server/routes/createSyncRouter";
 import { createVoyageRouter } from "@/server/routes/createVoyageRouter";
 import type { ServerStorage } from "@/server/storage/types";
@@ -41,6 +44,9 @@ export function createApp({ storage, logger, trustedProxyCount = 0 }: AppOptions
   app.use(createAuthRouter(storage));
   app.use(createVoyageRouter(storage));
   app.use(createSyncRouter(storage));
+  app.use(createSearchRouter(storage));
+  app.use(createImportRouter(storage));
+  app.use(createStaffRouter(storage));
   app.use(rejectUnknownRoute, createErrorHandler(logger));
   return app;
 }

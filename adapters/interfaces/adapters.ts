@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { Camera } from "@/adapters/interfaces/camera";
 import type {
   DatePickerProps,
   Dialogs,
@@ -7,7 +8,9 @@ import type {
   SystemAppearance,
 } from "@/adapters/interfaces/controls";
 import type { CrashReporter } from "@/adapters/interfaces/crashReporter";
+import type { FilePicker } from "@/adapters/interfaces/filePicker";
 import type { NfcReader } from "@/adapters/interfaces/nfcReader";
+import type { PdfTools } from "@/adapters/interfaces/pdfTools";
 import type { DatabaseFile, SecureStore, TemporaryFiles } from "@/adapters/interfaces/storage";
 import type {
   AppStateMonitor,
@@ -32,9 +35,12 @@ export interface CoreAdapters {
 
 /** Everything that an entry point passes to the app. */
 export interface Adapters extends CoreAdapters {
+  camera: Camera;
   dialogs: Dialogs;
+  filePicker: FilePicker;
   haptics: Haptics;
   nfcReader: NfcReader;
+  pdfTools: PdfTools;
   systemAppearance: SystemAppearance;
   DatePicker: ComponentType<DatePickerProps>;
   SignaturePad: ComponentType<SignaturePadProps>;

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { SearchInput } from "@/components/form/SearchInput";
@@ -8,7 +9,6 @@ import { ManifestSummary } from "@/components/manifest/ManifestSummary";
 import { ManifestToggles } from "@/components/manifest/ManifestToggles";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import type { VoyageDetails } from "@/database/queries/voyages";
-import { EMPTY_MANIFEST_FILTER } from "@/domain/manifestFilter";
 import { MAX_SEARCH_QUERY_LENGTH } from "@/domain/search/parseSearchQuery";
 import { useManifestFilter } from "@/hooks/useManifestFilter";
 
@@ -20,14 +20,13 @@ interface Props {
 
 export function SearchableManifest({ details, isKeyboardVisible }: Props): ReactNode {
   const voyageId = details.voyage.id;
-  const { filter, selectionCount, setFilter } = useManifestFilter(voyageId);
+  const { filter, selectionCount } = useManifestFilter(voyageId);
   const [searchQuery, setSearchQuery] = useState("");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const criteria = { voyageId, filter, searchQuery };
 
   function showMissingData(): void {
-    setSearchQuery("");
-    setFilter({ ...EMPTY_MANIFEST_FILTER, conditions: ["missingData"] });
+    router.navigate(`/voyages/${voyageId}/missing-data`);
   }
 
   function openSheet(): void {
