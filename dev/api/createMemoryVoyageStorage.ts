@@ -1,7 +1,11 @@
 import { Mutex } from "async-mutex";
 import { intersection, omit, sortBy } from "es-toolkit";
 import type { PassengerAggregate } from "@/domain/changes/types";
+import { searchVoyageSchema } from "@/domain/schemas/search";
 import type { Voyage } from "@/domain/schemas/voyage";
+import { sortSearchResults } from "@/domain/search/searchOrder";
+import { matchesAllTerms } from "@/domain/search/termMatching";
+import type { SearchStorage } from "@/server/storage/createSearchStorage";
 import type {
   AppliedChange,
   LookupKeys,
@@ -19,7 +23,7 @@ function toAggregate(item: PassengerFeedItem): PassengerAggregate {
 }
 
 /** Stored objects are replaced and never mutated, so a result stays a snapshot without being copied. */
-export function createMemoryVoyageStorage(): VoyageStorage {
+export function createMemoryVoyageStorage(): VoyageStorage & SearchStorage {
   const voyages = new Map<string, Voyage>();
   const summaries = new Map<string, VoyageSummary>();
   const feedItems = new Map<string, PassengerFeedItem>();
@@ -87,6 +91,15 @@ export function createMemoryVoyageStorage(): VoyageStorage {
       const cursor = since.toISOString();
       const changedItems = listFeedItems(voyageId).filter(({ passenger }) => passenger.updatedAt > cursor);
       return Promise.resolve(sortBy(changedItems, [({ passenger }) => passenger.updatedAt]).slice(0, limit));
+    },
+
+    searchPassengers({ terms, voyageIds, today }, limit) {
+      const results = [...voyages.values()]
+        .filter(({ id, deleted }) => !deleted && (voyageIds.length === 0 || voyageIds.includes(id)))
+        .map((voyage) => searchVoyageSchema.parse(voyage))
+        .flatMap((voyage) => listFeedItems(voyage.id).map(({ passenger }) => ({ passenger, voyage })))
+        .filter(({ passenger }) => !passenger.deleted && matchesAllTerms(passenger, terms));
+      return Promise.resolve(sortSearchResults(results, today).slice(0, limit));
     },
 
     runVoyageTransaction: (voyageId, operation) =>

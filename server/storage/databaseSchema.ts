@@ -16,7 +16,7 @@ export interface DatabaseSchema {
   };
   sessions: { refresh_token_hash: string; user_id: string; expires_at: Date };
   access_tokens: { access_token_hash: string; refresh_token_hash: string; expires_at: Date };
-  voyages: { id: string; start_date: string; deleted: boolean; record: Voyage };
+  voyages: { id: string; start_date: string; end_date: string; deleted: boolean; record: Voyage };
   voyage_summaries: { voyage_id: string; summary: VoyageSummary };
   passengers: {
     id: string;
@@ -24,9 +24,9 @@ export interface DatabaseSchema {
     updated_at: Date;
     deleted: boolean;
     active_booking_code: string | null;
-    search_text: string;
     record: Passenger;
   };
+  search_entries: { passenger_id: string; voyage_id: string; sort_key: string; search_text: string | null };
   applied_changes: { id: string; record_id: string; outcome: AppliedChange["outcome"] };
 }
 

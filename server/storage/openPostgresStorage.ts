@@ -4,6 +4,7 @@ import { Pool } from "pg";
 import type { Logger } from "pino";
 import { getErrorMessage } from "@/server/getErrorMessage";
 import { createAccountStorage } from "@/server/storage/createAccountStorage";
+import { createSearchStorage } from "@/server/storage/createSearchStorage";
 import { createSessionStorage } from "@/server/storage/createSessionStorage";
 import { createVoyageStorage } from "@/server/storage/createVoyageStorage";
 import type { DatabaseSchema } from "@/server/storage/databaseSchema";
@@ -46,6 +47,7 @@ export async function openPostgresStorage(databaseUrl: string, logger: Logger): 
   }
   return {
     ...createAccountStorage(database),
+    ...createSearchStorage(database),
     ...createSessionStorage(database),
     ...createVoyageStorage(database),
     async checkConnection() {

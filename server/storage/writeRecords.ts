@@ -3,6 +3,8 @@ import { type RawBuilder, sql } from "kysely";
 import type { Passenger } from "@/domain/schemas/passenger";
 import type { Voyage } from "@/domain/schemas/voyage";
 import { buildSearchText } from "@/domain/search/buildSearchText";
+import { buildSortKey } from "@/domain/search/buildSortKey";
+import { spellDateTokens } from "@/domain/search/searchTokens";
 import type { Database, PassengerChildTable } from "@/server/storage/databaseSchema";
 import type { AppliedChange, VoyageSummary, VoyageWrites } from "@/server/storage/types";
 
@@ -14,36 +16,56 @@ function buildJsonArray(records: object[]): SqlFragment {
 
 function buildVoyageUpsert(voyages: Voyage[]): SqlFragment {
   return sql`
-    insert into voyages (id, start_date, deleted, record)
+    insert into voyages (id, start_date, end_date, deleted, record)
     select * from unnest(
       ${voyages.map(({ id }) => id)}::uuid[],
       ${voyages.map(({ startDate }) => startDate)}::text[],
+      ${voyages.map(({ endDate }) => endDate)}::text[],
       ${voyages.map(({ deleted }) => deleted)}::boolean[],
       ${buildJsonArray(voyages)}
     )
     on conflict (id) do update
-    set start_date = excluded.start_date, deleted = excluded.deleted, record = excluded.record
+    set start_date = excluded.start_date,
+      end_date = excluded.end_date,
+      deleted = excluded.deleted,
+      record = excluded.record
   `;
 }
 
 function buildPassengerUpsert(passengers: Passenger[]): SqlFragment {
   return sql`
-    insert into passengers (id, voyage_id, updated_at, deleted, active_booking_code, search_text, record)
+    insert into passengers (id, voyage_id, updated_at, deleted, active_booking_code, record)
     select * from unnest(
       ${passengers.map(({ id }) => id)}::uuid[],
       ${passengers.map(({ voyageId }) => voyageId)}::uuid[],
       ${passengers.map(({ updatedAt }) => updatedAt)}::timestamptz[],
       ${passengers.map(({ deleted }) => deleted)}::boolean[],
       ${passengers.map(({ deleted, bookingCode }) => (deleted ? null : bookingCode))}::text[],
-      ${passengers.map(buildSearchText)}::text[],
       ${buildJsonArray(passengers)}
     )
     on conflict (voyage_id, id) do update
     set updated_at = excluded.updated_at,
       deleted = excluded.deleted,
       active_booking_code = excluded.active_booking_code,
-      search_text = excluded.search_text,
       record = excluded.record
+  `;
+}
+
+function buildSearchEntryUpsert(passengers: Passenger[]): SqlFragment {
+  const searchTexts = passengers.map((passenger) =>
+    passenger.deleted ? null : spellDateTokens(buildSearchText(passenger))
+  );
+  return sql`
+    insert into search_entries as stored (passenger_id, voyage_id, sort_key, search_text)
+    select * from unnest(
+      ${passengers.map(({ id }) => id)}::uuid[],
+      ${passengers.map(({ voyageId }) => voyageId)}::uuid[],
+      ${passengers.map(buildSortKey)}::text[],
+      ${searchTexts}::text[]
+    )
+    on conflict (passenger_id) do update
+    set sort_key = excluded.sort_key, search_text = excluded.search_text
+    where (stored.sort_key, stored.search_text) is distinct from (excluded.sort_key, excluded.search_text)
   `;
 }
 
@@ -82,6 +104,7 @@ export async function writeRecords(
     with
       voyage_upsert as (${buildVoyageUpsert(writes.voyages)}),
       passenger_upsert as (${buildPassengerUpsert(writes.passengers)}),
+      search_entry_upsert as (${buildSearchEntryUpsert(writes.passengers)}),
       document_check_insert as (${buildChildInsert("document_checks", writes.documentChecks)}),
       signature_insert as (${buildChildInsert("signatures", writes.signatures)}),
       audit_entry_insert as (${buildChildInsert("audit_entries", writes.auditEntries)}),

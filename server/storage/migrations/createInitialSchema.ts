@@ -29,6 +29,7 @@ const CREATE_VOYAGE_TABLES = sql`
   create table voyages (
     id uuid primary key,
     start_date text not null,
+    end_date text not null,
     deleted boolean not null,
     record json not null
   );
@@ -45,7 +46,6 @@ const CREATE_VOYAGE_TABLES = sql`
     deleted boolean not null,
     -- Null for a deleted passenger, whose booking code is available again.
     active_booking_code text,
-    search_text text not null,
     record json not null,
     -- The conflict target of upserts: an id from another voyage fails instead of overwriting that row.
     unique (voyage_id, id),
@@ -61,9 +61,28 @@ const CREATE_VOYAGE_TABLES = sql`
   );
 `;
 
+// Separate from passengers, so that a scan reads narrow rows and a check-in does not write to the trigram index.
+const CREATE_SEARCH_TABLE = sql`
+  create extension if not exists pg_trgm;
+
+  create table search_entries (
+    passenger_id uuid primary key references passengers,
+    voyage_id uuid not null,
+    sort_key text collate "C" not null,
+    -- Null for a deleted passenger.
+    search_text text collate "C"
+  );
+  create index on search_entries (voyage_id);
+  -- Every search reads the whole pending list, whose default limit is 4096 kB.
+  create index on search_entries using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 512);
+  -- The planner estimates a LIKE pattern from the histogram. The default 100 values cannot tell rare from common.
+  alter table search_entries alter search_text set statistics 2000;
+`;
+
 export async function createInitialSchema(database: Kysely<unknown>): Promise<void> {
   await CREATE_ACCOUNT_TABLES.execute(database);
   await CREATE_VOYAGE_TABLES.execute(database);
+  await CREATE_SEARCH_TABLE.execute(database);
   for (const table of ["document_checks", "signatures", "audit_entries"]) {
     await sql`
       create table ${sql.table(table)} (
