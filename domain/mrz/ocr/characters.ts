@@ -7,9 +7,9 @@ export const UNKNOWN = "?";
 export const FILLER_CLASS = "[<KXSCE?]";
 
 const LETTERS_BY_DIGIT: Record<string, string> = { 0: "O", 1: "I", 2: "Z", 5: "S", 6: "G", 8: "B" };
-const DIGITS_BY_LETTER: Record<string, string> = { ...invert(LETTERS_BY_DIGIT), D: "0", Q: "0" };
-/** A regular expression class of the characters that OCR returns for a digit. */
-export const DIGIT_CLASS = `[0-9${Object.keys(DIGITS_BY_LETTER).join("")}?]`;
+const DIGITS_BY_LETTER: Record<string, string> = { ...invert(LETTERS_BY_DIGIT), D: "0", Q: "0", T: "7" };
+/** A regular expression class of the characters that OCR returns for a digit. `L` may be 1 or 4. */
+export const DIGIT_CLASS = `[0-9${Object.keys(DIGITS_BY_LETTER).join("")}L?]`;
 
 /** Each group is one digit with the letters that OCR confuses with it. */
 const LOOKALIKE_GROUPS = ["0OQDC", "1IL", "2Z", "4A", "5S", "6G", "7TZ", "8BS", "9Q"];
@@ -19,7 +19,7 @@ const SYMBOL_PATTERN = /[^A-Za-z0-9<?]/g;
 /** Glyphs that occupy a position but resemble no single MRZ character: `g` is read for 0, 6, 8 and 9. */
 const AMBIGUOUS_GLYPH_PATTERN = /[abdeghnqrté£¢@]/g;
 /** Short lower-case words at the end of a line come from the edge of the page. */
-const TRAILING_NOISE_PATTERN = /(?: +[A-Z]?[a-z]{1,2}[A-Z]?)+$/;
+const TRAILING_NOISE_PATTERN = /(?: [A-Z]?[a-z]{1,2}[A-Z]?){1,3}[ .:;|]*$/;
 
 /** Converts an OCR line to MRZ characters and `UNKNOWN`, without whitespace or punctuation. */
 export function normalizeLine(line: string): string {

@@ -1,22 +1,28 @@
 import { uniq } from "es-toolkit";
 import { FILLER_CLASS } from "@/domain/mrz/ocr/characters";
-import { FILLER, NAME_SEPARATOR } from "@/domain/mrz/td3Layout";
+import { FILLER } from "@/domain/mrz/td3Layout";
 import { listWordSpellings, splitWords } from "@/domain/names/transliterate";
 
 const MIN_WORD_LENGTH = 2;
+/** Bounds the backtracking of an identifier's pattern, which is exponential in its word count. */
+const MAX_WORD_COUNT = 5;
 const MAX_IDENTIFIER_COUNT = 8;
 const SEPARATOR_PATTERN = `${FILLER_CLASS}{2,4}`;
+const UNCONFIRMED_SURNAME_PATTERN = "^[A-Z]+(?:<[A-Z]+)*<<";
 const PADDING_PATTERN = `(?:${FILLER_CLASS}{6}|${FILLER_CLASS}*$)`;
 
 /** Returns the words of each printed line that occur in `nameTexts`, joined by fillers, longest first. */
 function listPrintedIdentifiers(nameTexts: readonly string[], printedLines: readonly string[]): string[] {
-  const isNameWord = (word: string): boolean =>
-    word.length >= MIN_WORD_LENGTH && nameTexts.some((text) => text.includes(word));
-  const identifiers = uniq(printedLines).map((line) =>
-    splitWords(line).flatMap(listWordSpellings).filter(isNameWord).join(FILLER)
-  );
+  const isInName = (part: string): boolean => nameTexts.some((text) => text.includes(part));
+  const identifiers = uniq(printedLines).map((line) => {
+    const words = splitWords(line).flatMap(listWordSpellings);
+    // A single letter is noise, unless the MRZ has the whole line, in which case it is an initial.
+    return words.length > 1 && isInName(words.join(FILLER))
+      ? words.join(FILLER)
+      : words.filter((word) => word.length >= MIN_WORD_LENGTH && isInName(word)).join(FILLER);
+  });
   return uniq(identifiers)
-    .filter(Boolean)
+    .filter((identifier) => identifier !== "" && identifier.split(FILLER).length <= MAX_WORD_COUNT)
     .sort((left, right) => right.length - left.length)
     .slice(0, MAX_IDENTIFIER_COUNT);
 }
@@ -32,7 +38,7 @@ function buildIdentifierPattern(identifier: string): string {
 export function findPrintedName(
   nameTexts: readonly string[],
   printedLines: readonly string[]
-): string | null {
+): { surname?: string; givenNames?: string } {
   const identifiers = listPrintedIdentifiers(nameTexts, printedLines);
   const findIdentifier = (prefixPattern: string, suffixPattern: string): string | undefined =>
     identifiers.find((identifier) => {
@@ -40,7 +46,8 @@ export function findPrintedName(
       return nameTexts.some((text) => pattern.test(text));
     });
   const surname = findIdentifier("^", SEPARATOR_PATTERN);
-  const givenNames =
-    surname && findIdentifier(`^${buildIdentifierPattern(surname)}${SEPARATOR_PATTERN}`, PADDING_PATTERN);
-  return givenNames ? surname + NAME_SEPARATOR + givenNames : null;
+  const prefixPattern = surname
+    ? `^${buildIdentifierPattern(surname)}${SEPARATOR_PATTERN}`
+    : UNCONFIRMED_SURNAME_PATTERN;
+  return { surname, givenNames: findIdentifier(prefixPattern, PADDING_PATTERN) };
 }

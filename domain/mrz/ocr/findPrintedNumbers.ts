@@ -1,5 +1,5 @@
 import { trimEnd } from "es-toolkit";
-import { buildLookalikeClass, normalizeLine } from "@/domain/mrz/ocr/characters";
+import { buildLookalikeClass } from "@/domain/mrz/ocr/characters";
 import { DOC_NUMBER_LENGTH, FILLER } from "@/domain/mrz/td3Layout";
 
 /** A shorter number would match unrelated text. */
@@ -7,7 +7,7 @@ const MIN_SEARCH_LENGTH = 6;
 
 /**
  * Returns each text in `printedLines` that differs from `docNumber` only by lookalikes and at most one other
- * character. Spaces and punctuation are ignored, and the results are padded like `docNumber`.
+ * character. `printedLines` must be normalized. The results are padded like `docNumber`.
  */
 export function findPrintedNumbers(docNumber: string, printedLines: readonly string[]): string[] {
   const classes = [...trimEnd(docNumber, FILLER)].map(buildLookalikeClass);
@@ -19,7 +19,7 @@ export function findPrintedNumbers(docNumber: string, printedLines: readonly str
   );
   const lookalikePattern = new RegExp(classes.join(""));
   const mismatchPattern = new RegExp(alternatives.join("|"));
-  return printedLines.map(normalizeLine).flatMap((line) => {
+  return printedLines.flatMap((line) => {
     const match = lookalikePattern.exec(line) ?? mismatchPattern.exec(line);
     return match ? match[0].padEnd(DOC_NUMBER_LENGTH, FILLER) : [];
   });

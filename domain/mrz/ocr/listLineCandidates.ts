@@ -1,4 +1,4 @@
-import { partition, windowed } from "es-toolkit";
+import { windowed } from "es-toolkit";
 import { LINE_LENGTH } from "@/domain/mrz/td3Layout";
 
 const CONSECUTIVE_FRAGMENT_COUNTS = [2, 3, 4];
@@ -19,15 +19,12 @@ function joinFragments(lines: readonly string[]): string[] {
       fragments.filter((other) => other !== first).map((other) => first + other)
     ),
   ];
-  return joinedLines.filter((line) => getLengthError(line) <= LINE_LENGTH_TOLERANCE);
+  return joinedLines
+    .filter((line) => getLengthError(line) <= LINE_LENGTH_TOLERANCE)
+    .sort((left, right) => getLengthError(left) - getLengthError(right));
 }
 
 /** Returns the texts that may be an MRZ line, most probable first. `lines` must be normalized. */
 export function listLineCandidates(lines: readonly string[]): string[] {
-  const [fullLines, shortLines] = partition(lines, (line) => line.length >= LINE_LENGTH);
-  const joinedLines = joinFragments(shortLines);
-  return [
-    ...fullLines,
-    ...[...shortLines, ...joinedLines].sort((left, right) => getLengthError(left) - getLengthError(right)),
-  ];
+  return [...lines, ...joinFragments(lines.filter((line) => line.length < LINE_LENGTH))];
 }

@@ -13,7 +13,7 @@ export interface FirstLineReading {
 /** The offsets at which the line can start, after noise from the edge of the page. */
 const START_OFFSETS = [0, 1, 2, 3, 4];
 const FIRST_LINE_PATTERN = /^(P.)(.{3})(.*<.*)$/;
-const PADDING_PATTERN = /<<<|<<.+<</;
+const PADDING_PATTERN = /<<<|KKK|<<.+<</;
 /** Digits before the padding indicate that a fragment of line 2 was joined to the name. */
 const NUMERIC_NAME_PATTERN = /^(?:(?!<<<).)*\d{3}/;
 

@@ -3,7 +3,8 @@
 
 import { uniq } from "es-toolkit";
 import { calculateCheckDigit } from "@/domain/mrz/checkDigit";
-import { UNKNOWN } from "@/domain/mrz/ocr/characters";
+import { countMismatches, UNKNOWN } from "@/domain/mrz/ocr/characters";
+import { hasAmbiguousPrefix, repairPrefix } from "@/domain/mrz/ocr/docNumberPrefix";
 import { findPrintedNumbers } from "@/domain/mrz/ocr/findPrintedNumbers";
 import type { FrameReading } from "@/domain/mrz/ocr/readFrame";
 import { MIN_AGREEING_FRAME_COUNT, voteByPosition, voteOnValue } from "@/domain/mrz/ocr/voting";
@@ -12,13 +13,6 @@ import { MIN_AGREEING_FRAME_COUNT, voteByPosition, voteOnValue } from "@/domain/
 const MIN_REPAIRED_FRAME_COUNT = 4;
 /** How many readings of the number outweigh one different reading with the same check digit. */
 const MIN_VOTES_PER_COLLISION = 3;
-
-/** Issuers whose passport numbers always start with a letter. */
-const LETTER_PREFIX_ISSUERS = new Set(
-  "ARG AUS BEL BRA CAN ESP FIN GRC HUN IRL ITA JPN NLD NZL POL PRT UKR".split(" ")
-);
-/** The first two weights sum to 10, so `OO` read as `00`, or `II` as `11`, keeps its check digit. */
-const REPEATED_LOOKALIKE_PATTERN = /^([012568])\1/;
 
 /** The page has a vote only at the positions where the MRZ readings disagree. */
 function voteOnDocNumber(mrzNumbers: readonly string[], printedNumbers: readonly string[]): string {
@@ -42,28 +36,32 @@ function isAmbiguous(docNumber: string, numbers: readonly string[]): boolean {
   return equivalentNumbers.length - collisionCount < collisionCount * MIN_VOTES_PER_COLLISION;
 }
 
-function isConfirmedByPage(docNumber: string, printedNumbers: readonly string[]): boolean {
-  return printedNumbers.some((number) => number.replaceAll("O", "0") === docNumber.replaceAll("O", "0"));
-}
-
-function isConfirmedByFrames(docNumber: string, readings: readonly FrameReading[]): boolean {
-  const agreeingReadings = readings.filter(({ secondLine }) => secondLine.docNumber === docNumber);
-  const unrepairedCount = agreeingReadings.filter(({ isRepaired }) => !isRepaired).length;
-  return unrepairedCount >= MIN_AGREEING_FRAME_COUNT || agreeingReadings.length >= MIN_REPAIRED_FRAME_COUNT;
-}
-
-/** Returns the document number with its fillers, or `null` if it could be misread without detection. */
+/**
+ * Returns the document number with its fillers, or `null` if it could be misread without detection.
+ * It must be confirmed by the page, by frames that needed no repair, or by `MIN_REPAIRED_FRAME_COUNT` frames.
+ */
 export function resolveDocNumber(readings: readonly FrameReading[], docIssuer: string): string | null {
   const mrzNumbers = readings.map(({ secondLine }) => secondLine.docNumber);
   const printedNumbers = readings.flatMap(({ secondLine, printedLines }) =>
-    findPrintedNumbers(secondLine.docNumber, printedLines)
+    findPrintedNumbers(
+      secondLine.docNumber,
+      printedLines.map((line) => line.normalizedText)
+    )
   );
   const docNumber = voteOnDocNumber(mrzNumbers, printedNumbers);
-  const isRejected =
+  if (
     docNumber.includes(UNKNOWN) ||
     isAmbiguous(docNumber, [...mrzNumbers, ...printedNumbers]) ||
-    (LETTER_PREFIX_ISSUERS.has(docIssuer) && REPEATED_LOOKALIKE_PATTERN.test(docNumber));
-  const isConfirmed =
-    isConfirmedByPage(docNumber, printedNumbers) || isConfirmedByFrames(docNumber, readings);
-  return isConfirmed && !isRejected ? docNumber : null;
+    hasAmbiguousPrefix(docNumber, docIssuer)
+  ) {
+    return null;
+  }
+
+  const agreeingReadings = readings.filter(({ secondLine }) => secondLine.docNumber === docNumber);
+  if (agreeingReadings.filter(({ repairCount }) => repairCount === 0).length >= MIN_AGREEING_FRAME_COUNT) {
+    return docNumber;
+  }
+  const isPrinted = printedNumbers.some((number) => countMismatches(number, docNumber) === 0);
+  const isConfirmed = isPrinted || agreeingReadings.length >= MIN_REPAIRED_FRAME_COUNT;
+  return isConfirmed ? repairPrefix(docNumber, docIssuer) : null;
 }

@@ -26,17 +26,34 @@ function trimName(nameText: string): string {
   return trimEnd(identifiers.join(NAME_SEPARATOR), FILLER);
 }
 
+/** Takes the surname and the given names each from the page, or else from the frames that agree on it. */
+function resolveName(nameTexts: readonly string[], printedLines: readonly string[]): string | null {
+  const printedName = findPrintedName(nameTexts, printedLines);
+  const names = nameTexts.map((text) => trimName(text).split(NAME_SEPARATOR));
+  const voteOnIdentifier = (index: number): string | null =>
+    voteOnValue(
+      names.map((identifiers) => identifiers[index] ?? ""),
+      MIN_AGREEING_FRAME_COUNT
+    );
+
+  const votedSurname = voteOnIdentifier(0);
+  const givenNames = printedName.givenNames ?? voteOnIdentifier(1);
+  // Without given names the separator may have been misread, and the printed surname would omit the rest.
+  const surname = givenNames ? (printedName.surname ?? votedSurname) : votedSurname;
+  return surname === null || givenNames === null
+    ? null
+    : trimEnd(surname + NAME_SEPARATOR + givenNames, FILLER);
+}
+
 /** Returns line 1, or `null` unless the page confirms the name or several frames agree on it. */
 export function resolveFirstLine(readings: readonly FrameReading[]): string | null {
   const firstLines = readings.flatMap(({ firstLine }) => firstLine ?? []);
   const nameTexts = firstLines.map(({ nameText }) => nameText);
-  const printedLines = readings.flatMap((reading) => reading.printedLines);
+  const printedLines = readings.flatMap((reading) => reading.printedLines.map(({ text }) => text));
 
   const docType = voteOnValue(firstLines.map((line) => line.docType)) ?? DEFAULT_DOC_TYPE;
   const docIssuer = voteOnValue(firstLines.map((line) => line.docIssuer));
-  const name =
-    findPrintedName(nameTexts, printedLines) ??
-    voteOnValue(nameTexts.map(trimName), MIN_AGREEING_FRAME_COUNT);
+  const name = resolveName(nameTexts, printedLines);
   if (!(docIssuer && name) || name.length > NAME_FIELD_LENGTH) {
     return null;
   }

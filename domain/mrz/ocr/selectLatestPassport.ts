@@ -10,25 +10,22 @@ function getHolderText({ secondLine }: FrameReading): string {
   return secondLine.nationality + secondLine.birthDate + secondLine.sex + secondLine.docExpiry;
 }
 
-function hasSimilarHolder(first: FrameReading, second: FrameReading): boolean {
-  return countMismatches(getHolderText(first), getHolderText(second)) <= MAX_HOLDER_MISMATCH_COUNT;
+function getNumberText({ secondLine }: FrameReading): string {
+  return secondLine.docNumber + secondLine.docNumberCheckDigit;
 }
 
-function hasSimilarDocNumber(first: FrameReading, second: FrameReading): boolean {
+function isSamePassport(first: FrameReading, second: FrameReading): boolean {
   return (
-    countMismatches(first.secondLine.docNumber, second.secondLine.docNumber) <= MAX_DOC_NUMBER_MISMATCH_COUNT
+    countMismatches(getNumberText(first), getNumberText(second)) <= MAX_DOC_NUMBER_MISMATCH_COUNT &&
+    countMismatches(getHolderText(first), getHolderText(second)) <= MAX_HOLDER_MISMATCH_COUNT
   );
 }
 
-/** Returns the readings of the most recent passport, or `null` if too few frames show it. */
+/** Returns the readings of the passport that the last reading shows, or `null` if there are too few. */
 export function selectLatestPassport(readings: readonly FrameReading[]): FrameReading[] | null {
   const latestReading = readings.at(-1);
-  if (!latestReading) {
-    return null;
-  }
-  const candidates = readings.filter((reading) => hasSimilarHolder(reading, latestReading)).reverse();
-  const groups = candidates.map((reading) =>
-    candidates.filter((other) => hasSimilarDocNumber(reading, other))
+  const matchingReadings = readings.filter(
+    (reading) => latestReading && isSamePassport(reading, latestReading)
   );
-  return groups.find((group) => group.length >= MIN_AGREEING_FRAME_COUNT) ?? null;
+  return matchingReadings.length >= MIN_AGREEING_FRAME_COUNT ? matchingReadings : null;
 }

@@ -17,9 +17,15 @@ export function voteOnValue(values: readonly string[], minVoteCount = 1): string
 /** Votes at each position of `texts`, which have equal length. An undecided position is `UNKNOWN`. */
 export function voteByPosition(
   texts: readonly string[],
-  selectCharacter: (characters: string[]) => string | null = voteOnValue
+  selectCharacter: (characters: string[], index: number) => string | null | undefined
 ): string {
   return range(texts[0]?.length ?? 0)
-    .map((index) => selectCharacter(texts.map((text) => text.charAt(index))) ?? UNKNOWN)
+    .map(
+      (index) =>
+        selectCharacter(
+          texts.map((text) => text.charAt(index)),
+          index
+        ) ?? UNKNOWN
+    )
     .join("");
 }
