@@ -31,6 +31,18 @@ function buildIdentifierPattern(identifier: string): string {
   return identifier.replaceAll(FILLER, `${FILLER_CLASS}{1,3}`);
 }
 
+/** Whether only a separator lies between `surname` and `givenNames` in one of `nameTexts`. */
+export function isCompleteSurname(
+  nameTexts: readonly string[],
+  surname: string,
+  givenNames: string
+): boolean {
+  const [firstGivenName] = givenNames.split(FILLER);
+  const suffixPattern = firstGivenName ? SEPARATOR_PATTERN + firstGivenName : PADDING_PATTERN;
+  const pattern = new RegExp(`^${buildIdentifierPattern(surname)}${suffixPattern}`);
+  return nameTexts.some((text) => pattern.test(text));
+}
+
 /**
  * Returns the printed surname and given names that one of `nameTexts` spells, apart from misread fillers.
  * Only the page shows that `MARKK<<<` is MARK and that `JEANKLUC` is JEAN LUC.

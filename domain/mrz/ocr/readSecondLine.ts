@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { rangeRight } from "es-toolkit";
 import { DIGIT_CLASS, FILLER_CLASS, repairDigits, UNKNOWN } from "@/domain/mrz/ocr/characters";
 import { isStateCode, repairStateCode, STATE_CODE_LENGTH } from "@/domain/mrz/ocr/stateCodes";
 import { DOC_NUMBER_LENGTH, FILLER } from "@/domain/mrz/td3Layout";
@@ -31,14 +31,14 @@ const WELL_FORMED_SUFFIX_PATTERN = /^(?!KKK)[A-Z\d]*[\d<]+\d$/;
 const EMPTY_OPTIONAL_DATA_PATTERN = /^.?[<KX]{3}/;
 const PADDING_PATTERN = new RegExp(`<${FILLER_CLASS}*$`);
 
-/** Splits the text before the birth date. OCR may read one glyph of the nationality twice: `G6BR`. */
+/** Splits the text before the birth date. OCR may read a glyph twice, as in `G6BR` or `ARGO011225`. */
 function splitPrefix(prefix: string): { numberText: string; nationality: string } {
   const plainSplit = {
     numberText: prefix.slice(0, -STATE_CODE_LENGTH),
     nationality: repairStateCode(prefix.slice(-STATE_CODE_LENGTH)),
   };
   const longCode = prefix.slice(-STATE_CODE_LENGTH - 1);
-  const shiftedSplits = range(1, longCode.length).map((extraIndex) => ({
+  const shiftedSplits = rangeRight(1, longCode.length).map((extraIndex) => ({
     numberText: prefix.slice(0, -longCode.length),
     nationality: repairStateCode(longCode.slice(0, extraIndex) + longCode.slice(extraIndex + 1)),
   }));

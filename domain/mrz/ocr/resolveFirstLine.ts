@@ -1,6 +1,6 @@
 import { trimEnd } from "es-toolkit";
 import { FILLER_CLASS } from "@/domain/mrz/ocr/characters";
-import { findPrintedName } from "@/domain/mrz/ocr/findPrintedName";
+import { findPrintedName, isCompleteSurname } from "@/domain/mrz/ocr/findPrintedName";
 import type { FrameReading } from "@/domain/mrz/ocr/readFrame";
 import { MIN_AGREEING_FRAME_COUNT, voteOnValue } from "@/domain/mrz/ocr/voting";
 import { FILLER, LINE_LENGTH, NAME_FIELD_LENGTH, NAME_SEPARATOR } from "@/domain/mrz/td3Layout";
@@ -36,13 +36,15 @@ function resolveName(nameTexts: readonly string[], printedLines: readonly string
       MIN_AGREEING_FRAME_COUNT
     );
 
-  const votedSurname = voteOnIdentifier(0);
   const givenNames = printedName.givenNames ?? voteOnIdentifier(1);
-  // Without given names the separator may have been misread, and the printed surname would omit the rest.
-  const surname = givenNames ? (printedName.surname ?? votedSurname) : votedSurname;
-  return surname === null || givenNames === null
-    ? null
-    : trimEnd(surname + NAME_SEPARATOR + givenNames, FILLER);
+  if (givenNames === null) {
+    return null;
+  }
+  const surname =
+    printedName.surname && isCompleteSurname(nameTexts, printedName.surname, givenNames)
+      ? printedName.surname
+      : voteOnIdentifier(0);
+  return surname === null ? null : trimEnd(surname + NAME_SEPARATOR + givenNames, FILLER);
 }
 
 /** Returns line 1, or `null` unless the page confirms the name or several frames agree on it. */

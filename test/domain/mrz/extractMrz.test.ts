@@ -64,6 +64,13 @@ describe("extractMrz repair", () => {
     expect(extractMrz([frame, frame])).toEqual(LINES);
   });
 
+  it("does not move a doubled birthDate digit into the nationality", () => {
+    const lines = buildLines({ docNumber: "AA3018275", nationality: "ARG", birthDate: "2001-12-25" });
+    const frame = ["AA3018275", ...replaceText(lines, "ARG0", "ARGO0")];
+
+    expect(extractMrz([frame, frame])).toEqual(lines);
+  });
+
   it("outvotes a misread digit", () => {
     expect(extractMrz([LINES, LINES, replaceText(LINES, "840317", "840817")])).toEqual(LINES);
   });
@@ -158,6 +165,13 @@ describe("extractMrz names", () => {
     const frame = ["Thornwick", "Isolde Mae", ...replaceText(LINES, text, replacement)];
 
     expect(extractMrz([frame, frame])).toEqual(LINES);
+  });
+
+  it("does not shorten a surname to a partly legible printed one", () => {
+    const lines = buildLines({ surname: "DE LA CROIX" });
+    const noisyFrame = ["DE", ...replaceText(lines, "DE<LA", "DE<KLA")];
+
+    expect(extractMrz([noisyFrame, lines, lines])).toEqual(lines);
   });
 
   it("keeps a given name that is printed on its own line", () => {
