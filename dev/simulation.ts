@@ -1,3 +1,4 @@
+import type { CameraPermission } from "@/adapters/interfaces/camera";
 import type { NfcAvailability } from "@/adapters/interfaces/nfcReader";
 
 /** How the chip of the presented passport responds. `pace` and `bac` are normal reads with that protocol only. */
@@ -27,6 +28,11 @@ export interface Simulation {
   /** Makes the database fail on reads, on writes, or when it is opened. */
   storageFault: "none" | "read" | "write" | "open";
   passport: PresentedPassport | null;
+  /** The text of the QR code that the simulated camera sees. */
+  qrCode: string | null;
+  cameraPermission: CameraPermission;
+  /** `corruptedCheckDigit` alters what the camera sees of the passport, but not its chip. */
+  cameraFault: "none" | "corruptedCheckDigit" | "mountError";
   nfcAvailability: NfcAvailability;
   chipBehavior: ChipBehavior;
 }
@@ -39,6 +45,9 @@ export const DEFAULT_SIMULATION: Simulation = {
   clockOffsetHours: 0,
   storageFault: "none",
   passport: null,
+  qrCode: null,
+  cameraPermission: "granted",
+  cameraFault: "none",
   nfcAvailability: "available",
   chipBehavior: "pace",
 };

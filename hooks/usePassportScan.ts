@@ -8,11 +8,18 @@ import {
 } from "@/commands/evaluateMrzScan";
 import { saveMrzCheck } from "@/commands/saveMrzCheck";
 import { getPassengerPath } from "@/constants/routes";
+import type { Passenger } from "@/domain/schemas/passenger";
 import { useCommand } from "@/hooks/useCommand";
 import { useAdapters, useServices } from "@/hooks/useServices";
 import type { ScannedPassport } from "@/store/scanStore";
 
-interface Options extends Omit<MrzScan, "lines"> {
+/** The route params that the camera and typed entry share. */
+export interface PassportScanParams extends Omit<MrzScan, "lines"> {
+  /** Set when the scan supplies the access key for a chip read of `passengerId`. */
+  returnTo?: "chip";
+}
+
+interface Options extends PassportScanParams {
   /** Called before the flow navigates away from the screen. */
   onExit?: () => void;
 }
@@ -31,7 +38,7 @@ export interface PassportScan {
 }
 
 /** Leads from MRZ lines to their passenger's screen. Pass `passengerId` when opened from that screen. */
-export function usePassportScan({ voyageId, passengerId, onExit }: Options): PassportScan {
+export function usePassportScan({ voyageId, passengerId, returnTo, onExit }: Options): PassportScan {
   const { haptics } = useAdapters();
   const { scanStore } = useServices();
   const [lines, setLines] = useState<readonly string[]>([]);
@@ -42,6 +49,17 @@ export function usePassportScan({ voyageId, passengerId, onExit }: Options): Pas
     onExit?.();
   }
 
+  function openPassenger(passenger: Passenger): void {
+    const passengerPath = getPassengerPath(passenger);
+    const openRoute = passengerId ? router.dismissTo : router.replace;
+    prepareExit();
+    openRoute(`${passengerPath}?source=mrz`);
+    if (returnTo === "chip" && passenger.id === passengerId) {
+      // A new chip screen starts reading with the scanned access key; the dismissed one had kept its step.
+      router.navigate(`${passengerPath}/chip`);
+    }
+  }
+
   const saveCommand = useCommand(
     async (services, comparison: ComparedScanResult) => {
       await saveMrzCheck(services, comparison.details, comparison.passport);
@@ -50,11 +68,12 @@ export function usePassportScan({ voyageId, passengerId, onExit }: Options): Pas
     {
       errorTitle: "Passport check not saved",
       isSingleUse: true,
-      onSuccess: ({ kind, details }) => {
-        haptics.playFeedback(kind === "mismatch" ? "error" : "success");
-        prepareExit();
-        const openRoute = passengerId ? router.dismissTo : router.replace;
-        openRoute(`${getPassengerPath(details.passenger)}?source=mrz`);
+      onSuccess: ({ kind, details: { passenger } }) => {
+        // The passenger screen plays a warning for a passenger who is already checked in.
+        if (!passenger.checkedIn) {
+          haptics.playFeedback(kind === "mismatch" ? "error" : "success");
+        }
+        openPassenger(passenger);
       },
     }
   );

@@ -2,16 +2,18 @@ import { createJSONStorage, persist, type StateStorage } from "zustand/middlewar
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 export type Appearance = "system" | "light" | "dark";
+export type ScanMode = "qr" | "mrz";
 
 export interface Preferences {
   appearance: Appearance;
+  scanMode: ScanMode;
 }
 
 export type PreferenceStore = StoreApi<Preferences>;
 
 export function createPreferenceStore(storage: StateStorage): PreferenceStore {
   return createStore(
-    persist((): Preferences => ({ appearance: "system" }), {
+    persist((): Preferences => ({ appearance: "system", scanMode: "qr" }), {
       name: "preferences",
       storage: createJSONStorage(() => storage),
     })

@@ -1,20 +1,32 @@
 import { router } from "expo-router";
 import { getPassengerPath } from "@/constants/routes";
 import type { Passenger, PassengerField } from "@/domain/schemas/passenger";
+import type { PassportScanParams } from "@/hooks/usePassportScan";
 
 type EditableField = PassengerField | "accompanyingAdult";
 
-function getScanPath(voyageId: string): `/voyages/${string}/type-mrz` {
-  return `/voyages/${voyageId}/type-mrz`;
+function getScanPath(voyageId: string): `/voyages/${string}/scan` {
+  return `/voyages/${voyageId}/scan`;
 }
 
 export function openPassportScan({ id, voyageId }: Passenger): void {
   router.navigate(`${getScanPath(voyageId)}?passengerId=${id}`);
 }
 
+/** Opens a passport scan that continues with the chip read. */
+export function openAccessKeyScan({ id, voyageId }: Passenger): void {
+  router.navigate(`${getScanPath(voyageId)}?passengerId=${id}&returnTo=chip`);
+}
+
 /** Removes the passenger screen, so that the stack does not grow with each passenger. */
-export function openNextScan({ voyageId }: Passenger): void {
-  router.dismissTo(getScanPath(voyageId));
+export function openNextScan({ id, voyageId }: Passenger): void {
+  router.dismissTo(`${getScanPath(voyageId)}?previousPassengerId=${id}`);
+}
+
+/** The camera and typed entry replace each other, so that a scan occupies one stack entry. */
+export function switchPassportInput(route: "scan" | "type-mrz", params: PassportScanParams): void {
+  const mode = route === "scan" ? "mrz" : undefined;
+  router.replace({ pathname: `/voyages/[voyageId]/${route}`, params: { ...params, mode } });
 }
 
 export function returnToManifest({ voyageId }: Passenger): void {

@@ -11,6 +11,7 @@ interface Props {
   scan: PassportScan;
   /** The label of the button that closes the sheet, such as "Scan again". */
   retryLabel: string;
+  onRetry?: () => void;
 }
 
 function ResultContent({ result, scan }: { result: MrzScanResult; scan: PassportScan }): ReactNode {
@@ -36,7 +37,7 @@ function ResultActions({ result, scan }: { result: MrzScanResult; scan: Passport
 }
 
 /** Shows each result of `usePassportScan` that needs a decision. It renders nothing while there is none. */
-export function PassportScanSheet({ scan, retryLabel }: Props): ReactNode {
+export function PassportScanSheet({ scan, retryLabel, onRetry }: Props): ReactNode {
   const { result, dismissResult } = scan;
   if (!result) {
     return null;
@@ -51,7 +52,10 @@ export function PassportScanSheet({ scan, retryLabel }: Props): ReactNode {
           <Button
             label={retryLabel}
             variant={isRetryOnlyAction ? "primary" : "secondary"}
-            onPress={dismissResult}
+            onPress={() => {
+              dismissResult();
+              onRetry?.();
+            }}
           />
         </>
       }

@@ -6,6 +6,8 @@ import { AppText } from "@/components/AppText";
 import { Button, ButtonRow } from "@/components/Button";
 import { FormScrollView } from "@/components/form/FormScrollView";
 import { Group } from "@/components/Group";
+import { IconButton } from "@/components/IconButton";
+import { switchPassportInput } from "@/components/passenger/navigation";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { MrzLineField, type MrzLineFieldHandle } from "@/components/scan/MrzLineField";
@@ -15,18 +17,17 @@ import { SPACING } from "@/constants/layout";
 import { splitTypedMrz } from "@/domain/mrz/splitTypedMrz";
 import { type MrzLineName, typedMrzSchema } from "@/domain/schemas/typedMrz";
 import { useUnsavedChangesGuard } from "@/hooks/useDiscardConfirmation";
-import { usePassportScan } from "@/hooks/usePassportScan";
+import { type PassportScanParams, usePassportScan } from "@/hooks/usePassportScan";
 import { useAdapters } from "@/hooks/useServices";
 
 const MIN_GUIDE_TEXT_WIDTH = 112;
 
 interface Props {
-  voyageId: string;
-  passengerId?: string;
+  params: PassportScanParams;
   subtitle: string;
 }
 
-export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactNode {
+export function TypedMrzForm({ params, subtitle }: Props): ReactNode {
   const { haptics } = useAdapters();
   const { fontScale } = useWindowDimensions();
   const form = useForm({
@@ -35,7 +36,7 @@ export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactN
   });
   const { control, handleSubmit, setFocus, setValue } = form;
   const { allowExit } = useUnsavedChangesGuard(useFormState({ control }).isDirty);
-  const scan = usePassportScan({ voyageId, passengerId, onExit: allowExit });
+  const scan = usePassportScan({ ...params, onExit: allowExit });
   const [activeLine, setActiveLine] = useState<MrzLineName>("firstLine");
   const firstLineRef = useRef<MrzLineFieldHandle>(null);
   const secondLineRef = useRef<MrzLineFieldHandle>(null);
@@ -63,7 +64,20 @@ export function TypedMrzForm({ voyageId, passengerId, subtitle }: Props): ReactN
 
   return (
     <Screen
-      header={<ScreenHeader title="Type the passport lines" subtitle={subtitle} exitKind="close" />}
+      header={
+        <ScreenHeader
+          title="Type the passport lines"
+          subtitle={subtitle}
+          exitKind="close"
+          trailing={
+            <IconButton
+              label="Use the camera"
+              icon="camera-outline"
+              onPress={() => switchPassportInput("scan", params)}
+            />
+          }
+        />
+      }
       footer={
         <ButtonRow>
           <Button label="Type <" variant="secondary" flexGrow={1} onPress={insertFiller} />

@@ -9,6 +9,7 @@ import { PassengerName } from "@/components/PassengerName";
 import { Section } from "@/components/Section";
 import { SheetHeading } from "@/components/SheetHeading";
 import { CandidateList } from "@/components/scan/CandidateList";
+import { NoMatchHeading } from "@/components/scan/NoMatchHeading";
 import type { MrzFields } from "@/domain/mrz/types";
 import { formatDate } from "@/formatting/dates";
 import type { PassportScan } from "@/hooks/usePassportScan";
@@ -28,17 +29,10 @@ function ResultHeading({ result }: Pick<Props, "result">): ReactNode {
   if (result.entries.length > 0) {
     return <SheetHeading title="Whose passport is this?" message={CHOICE_MESSAGES[result.matchedBy]} />;
   }
-  return result.isDownloadComplete ? (
-    <SheetHeading
-      illustration={<IconTile icon="help" fill="amber" size={56} />}
-      title="Not on this voyage"
+  return (
+    <NoMatchHeading
+      isDownloadComplete={result.isDownloadComplete}
       message="No passenger has this passport number or name."
-    />
-  ) : (
-    <SheetHeading
-      illustration={<IconTile icon="cloud-download" fill="blue" size={56} />}
-      title="Not found yet"
-      message="This phone does not have the whole passenger list yet. Stay connected and try again."
     />
   );
 }

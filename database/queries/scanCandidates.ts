@@ -1,3 +1,4 @@
+import { range, uniq } from "es-toolkit";
 import {
   buildSearchCondition,
   type ManifestEntry,
@@ -5,17 +6,26 @@ import {
   selectVoyageEntries,
 } from "@/database/queries/manifest";
 import type { Connection } from "@/database/schema";
+import { appendBookingCodeSuffix } from "@/domain/bookingCodes";
 import type { MrzFields } from "@/domain/mrz/types";
 import { compareNames } from "@/domain/names/compareNames";
+import { SPELLINGS_BY_LETTER } from "@/domain/names/letterSpellings";
 import { splitName } from "@/domain/names/personName";
 
 const NAME_FIELDS = ["surname", "givenNames"] as const;
+/** A larger number is part of the code itself: `NF` must not match `NF-1001`. */
+const MAX_BOOKING_CODE_SUFFIX = 99;
 
 type EntryQuery = ReturnType<typeof selectVoyageEntries>;
 
 export interface ScanCandidates {
   matchedBy: "docNumber" | "nameAndBirthDate" | "name";
   entries: ManifestEntry[];
+}
+
+/** SQLite scans the whole voyage unless an index covers the query, as it does a subquery for `passengerId`. */
+function selectWithSubquery(connection: Connection, query: EntryQuery): EntryQuery {
+  return connection.selectFrom("manifestEntries").where("passengerId", "in", query.select("passengerId"));
 }
 
 /** A blank name field of the record is not a difference. */
@@ -38,6 +48,29 @@ function filterByFirstWords(query: EntryQuery, passport: MrzFields): EntryQuery 
   );
 }
 
+/** Returns the `sortKey` initials of the names that a passport starts with `initial`: Г is G or H, for example. */
+function listSortKeyInitials(initial: string): string[] {
+  const otherInitials = Object.values(SPELLINGS_BY_LETTER)
+    .filter((spellings) => Object.values(spellings).some((spelling) => spelling.startsWith(initial)))
+    .map(({ plain }) => plain.charAt(0));
+  return [initial, ...otherInitials];
+}
+
+/** Returns a primary key range of `query` for each initial that the holder's `sortKey` can have. */
+function splitByInitial(query: EntryQuery, passport: MrzFields): EntryQuery[] {
+  const words = splitName(passport);
+  const initials = NAME_FIELDS.flatMap((field) => words[field][0]?.charAt(0) ?? []);
+  // A record can divide a single name between its fields at any letter.
+  if (initials.length < NAME_FIELDS.length) {
+    return [query];
+  }
+  return uniq(initials.flatMap(listSortKeyInitials)).map((initial) =>
+    query
+      .where("sortKey", ">=", initial)
+      .where("sortKey", "<", String.fromCharCode(initial.charCodeAt(0) + 1))
+  );
+}
+
 /** Finds the passengers who may hold `passport`: by document number, else name and birth date, else name. */
 export async function findScanCandidates(
   connection: Connection,
@@ -46,11 +79,8 @@ export async function findScanCandidates(
   excludedPassengerId: string | null = null
 ): Promise<ScanCandidates> {
   const query = selectVoyageEntries(connection, voyageId).where("passengerId", "is not", excludedPassengerId);
-  // SQLite scans the whole voyage unless the index covers the query, as it does this subquery.
   const selectByIndex = (column: "docNumber" | "birthDate", value: string): EntryQuery =>
-    connection
-      .selectFrom("manifestEntries")
-      .where("passengerId", "in", query.select("passengerId").where(column, "=", value));
+    selectWithSubquery(connection, query.where(column, "=", value));
 
   const docNumberMatches = await readManifestEntries(selectByIndex("docNumber", passport.docNumber));
   if (docNumberMatches.length > 0) {
@@ -62,8 +92,27 @@ export async function findScanCandidates(
   if (birthDateMatches.length > 0) {
     return { matchedBy: "nameAndBirthDate", entries: birthDateMatches };
   }
-  const nameMatches = await readEntriesWithName(filterByFirstWords(query, passport), passport);
-  return { matchedBy: "name", entries: nameMatches };
+  const nameQueries = splitByInitial(filterByFirstWords(query, passport), passport);
+  const nameMatches = await Promise.all(
+    nameQueries.map((nameQuery) => readEntriesWithName(nameQuery, passport))
+  );
+  return { matchedBy: "name", entries: nameMatches.flat() };
+}
+
+/** Finds the passenger with `bookingCode`, and those who share it with a suffix, such as `NF-1001-2`. */
+export function findBookingEntries(
+  connection: Connection,
+  voyageId: string,
+  bookingCode: string
+): Promise<ManifestEntry[]> {
+  const suffixedCodes = range(1, MAX_BOOKING_CODE_SUFFIX + 1).map((suffixNumber) =>
+    appendBookingCodeSuffix(bookingCode, suffixNumber)
+  );
+  const query = selectVoyageEntries(connection, voyageId).where("bookingCode", "in", [
+    bookingCode,
+    ...suffixedCodes,
+  ]);
+  return readManifestEntries(selectWithSubquery(connection, query));
 }
 
 /** Until this is true, a lookup without candidates does not prove that the passenger is not on the voyage. */

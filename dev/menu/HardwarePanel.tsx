@@ -18,6 +18,25 @@ const SETTINGS: Setting[] = [
     ],
   },
   {
+    key: "cameraPermission",
+    label: "Camera permission (applies when Scan opens)",
+    options: [
+      ["granted", "Granted"],
+      ["undetermined", "Not asked yet"],
+      ["denied", "Denied once"],
+      ["blocked", "Denied"],
+    ],
+  },
+  {
+    key: "cameraFault",
+    label: "Camera",
+    options: [
+      ["none", "No fault"],
+      ["corruptedCheckDigit", "Corrupted check digit"],
+      ["mountError", "Fails to start"],
+    ],
+  },
+  {
     key: "nfcAvailability",
     label: "NFC",
     options: [

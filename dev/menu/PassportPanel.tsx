@@ -1,19 +1,27 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { AppText } from "@/components/AppText";
 import { SearchInput } from "@/components/form/SearchInput";
 import { Group } from "@/components/Group";
 import { ListRow } from "@/components/ListRow";
 import { PillButton } from "@/components/PillButton";
+import { SPACING } from "@/constants/layout";
 import type { SeededPassport } from "@/dev/api/seededPassport";
 import { devApi } from "@/dev/menu/devApi";
 import type { Simulation } from "@/dev/simulation";
 import { simulationStore } from "@/dev/simulationStore";
 
-/** Presents a seeded passenger's passport to the simulated hardware. */
+const NO_DOCUMENT: Partial<Simulation> = { passport: null, qrCode: null, cameraFault: "none" };
+const UNMATCHED_BOOKING_CODE = "ZZ-00000";
+
+/** Presents a seeded passenger's passport or QR code to the simulated hardware. */
 export function PassportPanel({ onPresent }: { onPresent: () => void }): ReactNode {
-  const presentedPassport = useStore(simulationStore, (simulation) => simulation.passport);
+  const presentedText = useStore(
+    simulationStore,
+    ({ passport, qrCode }) => qrCode ?? passport?.mrzLines.join("\n")
+  );
   const [searchQuery, setSearchQuery] = useState("");
   const { data: passports = [] } = useQuery({
     queryKey: ["devPassports", searchQuery],
@@ -22,27 +30,28 @@ export function PassportPanel({ onPresent }: { onPresent: () => void }): ReactNo
         .passports,
     placeholderData: keepPreviousData,
   });
+  const customQrCode = searchQuery || UNMATCHED_BOOKING_CODE;
 
   function presentDocument(simulation: Partial<Simulation>): void {
-    simulationStore.setState(simulation);
+    simulationStore.setState({ ...NO_DOCUMENT, ...simulation });
     onPresent();
   }
 
   return (
     <>
-      {presentedPassport ? (
+      {presentedText ? (
         <Group>
           <ListRow
             title={
               <AppText selectable variant="caption" font="mono">
-                {presentedPassport.mrzLines.join("\n")}
+                {presentedText}
               </AppText>
             }
             trailing={
               <PillButton
                 label="Remove"
                 tone="neutral"
-                onPress={() => simulationStore.setState({ passport: null })}
+                onPress={() => simulationStore.setState(NO_DOCUMENT)}
               />
             }
           />
@@ -55,20 +64,39 @@ export function PassportPanel({ onPresent }: { onPresent: () => void }): ReactNo
         onChangeText={setSearchQuery}
       />
       <Group>
-        {passports.map(({ name, description, voyageName, mrzLines, placeOfBirth }) => (
-          <ListRow
-            key={`${voyageName} ${mrzLines[1]}`}
-            title={name}
-            subtitle={[voyageName, description].filter(Boolean).join(" · ")}
-            trailing={
+        {passports.map(({ name, description, voyageName, bookingCode, ...passport }) => (
+          <View key={`${voyageName} ${passport.mrzLines[1]}`}>
+            <ListRow
+              title={name}
+              subtitle={[voyageName, description].filter(Boolean).join(" · ")}
+              style={styles.row}
+            />
+            <View style={styles.buttons}>
+              <PillButton label="Passport" onPress={() => presentDocument({ passport })} />
+              {bookingCode ? (
+                <PillButton label="QR code" onPress={() => presentDocument({ qrCode: bookingCode })} />
+              ) : null}
               <PillButton
-                label="Passport"
-                onPress={() => presentDocument({ passport: { mrzLines, placeOfBirth } })}
+                label="Corrupted MRZ"
+                tone="neutral"
+                onPress={() => presentDocument({ passport, cameraFault: "corruptedCheckDigit" })}
               />
-            }
-          />
+            </View>
+          </View>
         ))}
+        <ListRow
+          title={customQrCode}
+          subtitle="Type above to present any other text"
+          trailing={
+            <PillButton label="Present as QR" onPress={() => presentDocument({ qrCode: customQrCode })} />
+          }
+        />
       </Group>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: 0 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, paddingHorizontal: SPACING.md },
+});

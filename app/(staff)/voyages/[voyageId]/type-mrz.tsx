@@ -7,7 +7,11 @@ import { formatFullName } from "@/formatting/passengers";
 import { usePassengerDetails, useVoyageDetails } from "@/hooks/useRecords";
 
 export default function TypeMrzScreen(): ReactNode {
-  const { voyageId, passengerId } = useLocalSearchParams<{ voyageId: string; passengerId?: string }>();
+  const { voyageId, passengerId, returnTo } = useLocalSearchParams<{
+    voyageId: string;
+    passengerId?: string;
+    returnTo?: "chip";
+  }>();
   const voyageDetails = useVoyageDetails(voyageId);
   const passengerDetails = usePassengerDetails(passengerId ?? "");
 
@@ -19,8 +23,7 @@ export default function TypeMrzScreen(): ReactNode {
   }
   return (
     <TypedMrzForm
-      voyageId={voyageId}
-      passengerId={passengerId}
+      params={{ voyageId, passengerId, returnTo }}
       subtitle={passengerDetails ? formatFullName(passengerDetails.passenger) : voyageDetails.voyage.name}
     />
   );

@@ -1,0 +1,94 @@
+import { type ReactNode, useEffect } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { FramingGuide } from "@/components/scan/FramingGuide";
+import { FILLS, FIXED_COLORS } from "@/constants/colors";
+import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import type { Passenger } from "@/domain/schemas/passenger";
+import { formatFullName } from "@/formatting/passengers";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { ScanNotice } from "@/hooks/useScanFilter";
+import { useAdapters } from "@/hooks/useServices";
+import type { ScanMode } from "@/store/preferenceStore";
+
+interface Instruction {
+  title: string;
+  message: string;
+}
+
+const INSTRUCTIONS: Record<ScanMode, Instruction> = {
+  qr: { title: "Fit the QR code in the frame", message: "On paper or on a screen, it is read automatically" },
+  mrz: {
+    title: "Fit the photo page in the frame",
+    message: "The two lines at the bottom are read automatically",
+  },
+};
+const DOCUMENT_NAMES: Record<ScanMode, string> = { qr: "code", mrz: "passport" };
+
+interface Props {
+  mode: ScanMode;
+  notice: ScanNotice | null;
+  previousPassenger?: Passenger;
+  isUnmatched: boolean;
+}
+
+function getInstruction({ mode, notice, previousPassenger }: Props): Instruction {
+  const documentName = DOCUMENT_NAMES[mode];
+  if (notice === "misread") {
+    return {
+      title: "Passport not read – scan again",
+      message: "Tilt it away from glare and hold still. Nothing was saved.",
+    };
+  }
+  if (notice === "previousPassenger" && previousPassenger) {
+    return {
+      title: `${formatFullName(previousPassenger)} is already checked in`,
+      message: `Ready for the next passenger’s ${documentName}`,
+    };
+  }
+  if (notice === "repeated") {
+    return { title: `Same ${documentName} as before`, message: "Move it out of view to scan it again" };
+  }
+  return INSTRUCTIONS[mode];
+}
+
+export function Viewfinder(props: Props): ReactNode {
+  const { mode, notice, isUnmatched } = props;
+  const { haptics } = useAdapters();
+  const { title, message } = getInstruction(props);
+  const isMisread = notice === "misread";
+  const { surface, content } = isMisread ? FILLS.amber : FILLS.navy;
+
+  useAnnouncement(`${title}. ${message}`);
+  useEffect(() => {
+    if (isMisread) {
+      haptics.playFeedback("warning");
+    }
+  }, [haptics, isMisread]);
+
+  return (
+    <>
+      <View style={styles.topArea} />
+      <FramingGuide mode={mode} hasWarning={isMisread || isUnmatched} />
+      <View style={styles.bottomArea}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <View style={[styles.instruction, notice !== null && { backgroundColor: surface }]}>
+            <AppText variant="headline" isCentered style={{ color: content }}>
+              {title}
+            </AppText>
+            <AppText variant="secondary" isCentered style={{ color: content }}>
+              {message}
+            </AppText>
+          </View>
+        </ScrollView>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topArea: { flex: 2, backgroundColor: FIXED_COLORS.scrim },
+  bottomArea: { flex: 3, backgroundColor: FIXED_COLORS.scrim },
+  content: { alignItems: "center", paddingTop: SPACING.md, paddingHorizontal: SCREEN_MARGIN },
+  instruction: { gap: SPACING.xxs, maxWidth: "100%", padding: SPACING.md, borderRadius: RADIUS.card },
+});
