@@ -1,8 +1,10 @@
+import { Mutex } from "async-mutex";
 import type { StaffUser } from "@/domain/schemas/staffUser";
 import type { Account, AccountStorage, Session, SessionStorage } from "@/server/storage/types";
 
 export function createMemoryAuthStorage(): AccountStorage & SessionStorage {
   const accounts: Account[] = [];
+  const accountMutex = new Mutex();
   const sessions = new Map<string, Session>();
   const accessTokens = new Map<string, { refreshTokenHash: string; expiresAt: Date }>();
 
@@ -15,7 +17,9 @@ export function createMemoryAuthStorage(): AccountStorage & SessionStorage {
     return user?.active ? user : null;
   }
 
-  return {
+  const storage: AccountStorage & SessionStorage = {
+    runAccountTransaction: (operation) => accountMutex.runExclusive(() => operation(storage)),
+
     insertAccount(account) {
       const isEmailTaken = accounts.some(({ user }) => user.email === account.user.email);
       if (!isEmailTaken) {
@@ -24,7 +28,10 @@ export function createMemoryAuthStorage(): AccountStorage & SessionStorage {
       return Promise.resolve(!isEmailTaken);
     },
 
-    findAccount: (email) => Promise.resolve(accounts.find(({ user }) => user.email === email) ?? null),
+    findAccount(email) {
+      const account = accounts.find(({ user }) => user.email === email);
+      return Promise.resolve(account ? { ...account } : null);
+    },
 
     listUsers: () => Promise.resolve(accounts.map(({ user }) => user)),
 
@@ -32,6 +39,14 @@ export function createMemoryAuthStorage(): AccountStorage & SessionStorage {
       const account = findAccountById(user.id);
       if (account) {
         account.user = user;
+      }
+      return Promise.resolve();
+    },
+
+    updatePasswordHash(userId, passwordHash) {
+      const account = findAccountById(userId);
+      if (account) {
+        account.passwordHash = passwordHash;
       }
       return Promise.resolve();
     },
@@ -66,6 +81,16 @@ export function createMemoryAuthStorage(): AccountStorage & SessionStorage {
       return Promise.resolve();
     },
 
+    deleteUserSessions(userId, keptAccessTokenHash = "") {
+      const keptRefreshTokenHash = accessTokens.get(keptAccessTokenHash)?.refreshTokenHash;
+      for (const [refreshTokenHash, session] of sessions) {
+        if (session.userId === userId && refreshTokenHash !== keptRefreshTokenHash) {
+          sessions.delete(refreshTokenHash);
+        }
+      }
+      return Promise.resolve();
+    },
+
     deleteExpiredTokens(now) {
       for (const tokens of [sessions, accessTokens]) {
         for (const [tokenHash, { expiresAt }] of tokens) {
@@ -77,4 +102,5 @@ export function createMemoryAuthStorage(): AccountStorage & SessionStorage {
       return Promise.resolve();
     },
   };
+  return storage;
 }

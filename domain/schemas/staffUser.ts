@@ -33,6 +33,17 @@ export const newStaffUserSchema = z.object({
 });
 export type NewStaffUser = z.infer<typeof newStaffUserSchema>;
 
+export const staffUserUpdateSchema = z
+  .strictObject({ ...newStaffUserSchema.shape, active: z.boolean() })
+  .partial();
+export type StaffUserUpdate = z.infer<typeof staffUserUpdateSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: enteredPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
 export const staffUserSchema = z.object({
   id: z.string(),
   email: z.string(),
@@ -41,3 +52,5 @@ export const staffUserSchema = z.object({
   active: z.boolean(),
 });
 export type StaffUser = z.infer<typeof staffUserSchema>;
+
+export const staffListResponseSchema = z.object({ users: z.array(staffUserSchema) });

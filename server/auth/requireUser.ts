@@ -7,8 +7,13 @@ import type { SessionStorage } from "@/server/storage/types";
 
 const BEARER_PATTERN = /^Bearer (\S+)$/i;
 
+export interface Authentication {
+  user: StaffUser;
+  accessTokenHash: string;
+}
+
 /** The response of a route that runs after `requireUser`. */
-export type AuthenticatedResponse = Response<unknown, { user: StaffUser; accessTokenHash: string }>;
+export type AuthenticatedResponse = Response<unknown, Authentication>;
 
 type AuthenticationHandler = (
   request: Request,

@@ -1,6 +1,8 @@
 import { Router } from "express";
 import { loginRequestSchema, refreshRequestSchema } from "@/domain/schemas/api";
-import { createLoginLimiters } from "@/server/auth/createLoginLimiters";
+import { passwordChangeSchema } from "@/domain/schemas/staffUser";
+import { changePassword } from "@/server/auth/changePassword";
+import { createLoginLimiters, createPasswordChangeLimiters } from "@/server/auth/passwordLimiters";
 import { type AuthenticatedResponse, requireUser } from "@/server/auth/requireUser";
 import { refreshSession, startSession } from "@/server/auth/sessions";
 import { createJsonParser, parseRequestInput } from "@/server/http/requestParsing";
@@ -23,6 +25,17 @@ export function createAuthRouter(storage: ServerStorage): Router {
     await storage.deleteSession(response.locals.accessTokenHash);
     response.status(204).end();
   });
+
+  router.post(
+    "/auth/password",
+    requireUser(storage),
+    createJsonParser(),
+    ...createPasswordChangeLimiters(),
+    async (request, response: AuthenticatedResponse) => {
+      await changePassword(storage, response.locals, parseRequestInput(passwordChangeSchema, request.body));
+      response.status(204).end();
+    }
+  );
 
   router.get("/auth/user", requireUser(storage), (_request, response: AuthenticatedResponse) => {
     response.json({ user: response.locals.user });

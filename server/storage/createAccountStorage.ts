@@ -1,9 +1,9 @@
+import { sql } from "kysely";
+import { createSessionStorage, USER_COLUMNS } from "@/server/storage/createSessionStorage";
 import type { Database } from "@/server/storage/databaseSchema";
-import type { AccountStorage } from "@/server/storage/types";
+import type { AccountQueries, AccountStorage } from "@/server/storage/types";
 
-export const USER_COLUMNS = ["id", "email", "display_name as displayName", "role", "active"] as const;
-
-export function createAccountStorage(database: Database): AccountStorage {
+function createAccountQueries(database: Database): AccountQueries {
   return {
     async insertAccount({ user: { displayName, ...columns }, passwordHash }) {
       const insertedRow = await database
@@ -37,5 +37,25 @@ export function createAccountStorage(database: Database): AccountStorage {
         .where("id", "=", id)
         .execute();
     },
+
+    async updatePasswordHash(userId, passwordHash) {
+      await database
+        .updateTable("users")
+        .set({ password_hash: passwordHash })
+        .where("id", "=", userId)
+        .execute();
+    },
+  };
+}
+
+export function createAccountStorage(database: Database): AccountStorage {
+  return {
+    ...createAccountQueries(database),
+    runAccountTransaction: (operation) =>
+      database.transaction().execute(async (transaction) => {
+        // This mode blocks other writers of the table, and no reader.
+        await sql`lock table users in share row exclusive mode`.execute(transaction);
+        return operation({ ...createAccountQueries(transaction), ...createSessionStorage(transaction) });
+      }),
   };
 }

@@ -1,7 +1,8 @@
 import type { StaffUser } from "@/domain/schemas/staffUser";
-import { USER_COLUMNS } from "@/server/storage/createAccountStorage";
 import type { Database } from "@/server/storage/databaseSchema";
 import type { SessionRenewal, SessionStorage } from "@/server/storage/types";
+
+export const USER_COLUMNS = ["id", "email", "display_name as displayName", "role", "active"] as const;
 
 async function renewSession(
   transaction: Database,
@@ -63,6 +64,18 @@ export function createSessionStorage(database: Database): SessionStorage {
         .using("access_tokens")
         .whereRef("access_tokens.refresh_token_hash", "=", "sessions.refresh_token_hash")
         .where("access_token_hash", "=", accessTokenHash)
+        .execute();
+    },
+
+    async deleteUserSessions(userId, keptAccessTokenHash = "") {
+      const keptSession = database
+        .selectFrom("access_tokens")
+        .select("refresh_token_hash")
+        .where("access_token_hash", "=", keptAccessTokenHash);
+      await database
+        .deleteFrom("sessions")
+        .where("user_id", "=", userId)
+        .where("refresh_token_hash", "not in", keptSession)
         .execute();
     },
 

@@ -3,6 +3,7 @@ import type { VoyageWithCounts } from "@/domain/schemas/api";
 import type { AuditEntry } from "@/domain/schemas/auditEntry";
 import type { StaffUser } from "@/domain/schemas/staffUser";
 import type { Voyage, VoyageCounts } from "@/domain/schemas/voyage";
+import type { SearchStorage } from "@/server/storage/createSearchStorage";
 
 export interface Account {
   user: StaffUser;
@@ -22,13 +23,21 @@ export interface SessionRenewal {
   accessTokenExpiresAt: Date;
 }
 
-export interface AccountStorage {
+export interface AccountQueries {
   /** Returns false, and stores nothing, if the e-mail address is taken. */
   insertAccount(account: Account): Promise<boolean>;
   findAccount(email: string): Promise<Account | null>;
   /** Includes deactivated users. */
   listUsers(): Promise<StaffUser[]>;
   updateUser(user: StaffUser): Promise<void>;
+  updatePasswordHash(userId: string, passwordHash: string): Promise<void>;
+}
+
+export interface AccountStorage extends AccountQueries {
+  /** Runs `operation` under an exclusive lock on all accounts. It must finish its checks before its first write. */
+  runAccountTransaction<Result>(
+    operation: (transaction: AccountQueries & SessionStorage) => Promise<Result>
+  ): Promise<Result>;
 }
 
 export interface SessionStorage {
@@ -42,6 +51,8 @@ export interface SessionStorage {
   findSessionUser(accessTokenHash: string, now: Date): Promise<StaffUser | null>;
   /** Deletes the session that the access token belongs to, with all of its access tokens. */
   deleteSession(accessTokenHash: string): Promise<void>;
+  /** Deletes every session of the user, except the one that `keptAccessTokenHash` belongs to. */
+  deleteUserSessions(userId: string, keptAccessTokenHash?: string): Promise<void>;
   deleteExpiredTokens(now: Date): Promise<void>;
 }
 
@@ -114,7 +125,7 @@ export interface VoyageStorage {
   ): Promise<Result>;
 }
 
-export interface ServerStorage extends AccountStorage, SessionStorage, VoyageStorage {
+export interface ServerStorage extends AccountStorage, SessionStorage, VoyageStorage, SearchStorage {
   /** Rejects if the database does not answer. */
   checkConnection(): Promise<void>;
   close(): Promise<void>;

@@ -1,7 +1,7 @@
 import { finished } from "node:stream";
 import { minutesToMilliseconds } from "date-fns/minutesToMilliseconds";
 import { Semaphore } from "es-toolkit";
-import type { Request, RequestHandler } from "express";
+import type { Request, RequestHandler, Response } from "express";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 import { loginRequestSchema } from "@/domain/schemas/api";
 import { ApiError } from "@/server/http/ApiError";
@@ -9,11 +9,13 @@ import { parseRequestInput } from "@/server/http/requestParsing";
 
 const MAX_FAILURE_COUNT = 10;
 const FAILURE_WINDOW_MINUTES = 15;
+/** The statuses of `invalidCredentials` and `wrongPassword`. */
+const FAILURE_STATUSES = [401, 403];
 /** Password hashing shares Node's four worker threads with the compression of sync responses. */
-const MAX_CONCURRENT_LOGIN_COUNT = 2;
+const MAX_CONCURRENT_REQUEST_COUNT = 2;
 
 function createConcurrencyLimiter(): RequestHandler {
-  const semaphore = new Semaphore(MAX_CONCURRENT_LOGIN_COUNT);
+  const semaphore = new Semaphore(MAX_CONCURRENT_REQUEST_COUNT);
   return async (_request, response, next) => {
     await semaphore.acquire();
     finished(response, () => semaphore.release());
@@ -24,19 +26,19 @@ function createConcurrencyLimiter(): RequestHandler {
 }
 
 /** A ship's devices share one IP address, so the key also contains the e-mail address. */
-function buildFailureKey(request: Request): string {
+function buildLoginKey(request: Request): string {
   const { email } = parseRequestInput(loginRequestSchema, request.body);
   return `${ipKeyGenerator(request.ip ?? "")} ${email}`;
 }
 
-function createFailureLimiter(): RequestHandler {
-  const message = `${MAX_FAILURE_COUNT} logins failed for this email within ${FAILURE_WINDOW_MINUTES} minutes`;
+function createFailureLimiter(buildKey: (request: Request, response: Response) => string): RequestHandler {
+  const message = `${MAX_FAILURE_COUNT} password attempts failed for this account within ${FAILURE_WINDOW_MINUTES} minutes`;
   return rateLimit({
     limit: MAX_FAILURE_COUNT,
     windowMs: minutesToMilliseconds(FAILURE_WINDOW_MINUTES),
-    keyGenerator: buildFailureKey,
+    keyGenerator: buildKey,
     skipSuccessfulRequests: true,
-    requestWasSuccessful: (_request, response) => response.statusCode !== 401,
+    requestWasSuccessful: (_request, response) => !FAILURE_STATUSES.includes(response.statusCode),
     standardHeaders: true,
     legacyHeaders: false,
     handler: (_request, _response, next) => next(new ApiError("tooManyAttempts", message)),
@@ -48,5 +50,10 @@ function createFailureLimiter(): RequestHandler {
  * so that many simultaneous valid logins do not reach the failure limit.
  */
 export function createLoginLimiters(): RequestHandler[] {
-  return [createConcurrencyLimiter(), createFailureLimiter()];
+  return [createConcurrencyLimiter(), createFailureLimiter(buildLoginKey)];
+}
+
+/** They must run after `requireUser`, because the failures are counted for each user. */
+export function createPasswordChangeLimiters(): RequestHandler[] {
+  return [createConcurrencyLimiter(), createFailureLimiter((_request, response) => response.locals.user.id)];
 }
