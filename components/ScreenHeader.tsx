@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 
 const EXIT_BUTTONS = {
   back: { label: "Back", icon: "chevron-back" },
@@ -12,7 +12,8 @@ const EXIT_BUTTONS = {
 
 interface Props {
   title: string;
-  subtitle?: string;
+  /** A string gets the standard subtitle style. */
+  subtitle?: ReactNode;
   /** `close` is for a task that slides up from the bottom. */
   exitKind?: keyof typeof EXIT_BUTTONS;
   trailing?: ReactNode;
@@ -26,25 +27,37 @@ export function ScreenHeader({ title, subtitle, exitKind = "back", trailing }: P
         <AppText role="heading" variant="headline" numberOfLines={2}>
           {title}
         </AppText>
-        {subtitle ? (
+        {typeof subtitle === "string" ? (
           <AppText variant="caption" color="secondaryText" numberOfLines={1}>
             {subtitle}
           </AppText>
-        ) : null}
+        ) : (
+          subtitle
+        )}
       </View>
       {trailing}
     </View>
   );
 }
 
+interface TabHeaderProps extends Pick<Props, "title" | "trailing"> {
+  /** A button that stays beside the title when `trailing` wraps below it. */
+  action?: ReactNode;
+}
+
 /** The large title of a tab. */
-export function TabHeader({ title, trailing }: Pick<Props, "title" | "trailing">): ReactNode {
+export function TabHeader({ title, trailing, action }: TabHeaderProps): ReactNode {
   return (
     <View style={[styles.header, styles.tabHeader]}>
-      <AppText role="heading" variant="largeTitle">
-        {title}
-      </AppText>
-      <View style={styles.tabActions}>{trailing}</View>
+      <View style={styles.tabContent}>
+        <View style={styles.tabTitle}>
+          <AppText role="heading" variant="largeTitle">
+            {title}
+          </AppText>
+        </View>
+        {trailing}
+      </View>
+      {action}
     </View>
   );
 }
@@ -60,10 +73,16 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingRight: SPACING.xs },
   tabHeader: {
-    flexWrap: "wrap",
-    alignContent: "center",
-    justifyContent: "space-between",
+    alignItems: "flex-start",
     paddingLeft: SCREEN_MARGIN,
+    paddingVertical: SPACING.xs + SPACING.xxs,
   },
-  tabActions: { flexDirection: "row", alignItems: "center" },
+  tabContent: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  tabTitle: { justifyContent: "center", minHeight: MIN_TOUCH_SIZE },
 });

@@ -2,17 +2,16 @@ import type { ReactNode } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { EmptyState } from "@/components/EmptyState";
 import { EmptyManifestButtons, ManifestButtons } from "@/components/manifest/ManifestButtons";
+import { ManifestHeader } from "@/components/manifest/ManifestHeader";
 import { SearchableManifest } from "@/components/manifest/SearchableManifest";
 import { VoyageDownloadState } from "@/components/manifest/VoyageDownloadState";
 import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { SyncPill } from "@/components/SyncPill";
 import type { VoyageDetails } from "@/database/queries/voyages";
 
 export function Manifest({ details }: { details: VoyageDetails }): ReactNode {
   const { voyage, manifestCounts, downloadState } = details;
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
-  const header = <ScreenHeader title={voyage.name} subtitle={voyage.ship} trailing={<SyncPill />} />;
+  const header = <ManifestHeader details={details} />;
 
   if (manifestCounts.total > 0) {
     return (

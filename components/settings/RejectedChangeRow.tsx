@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { discardChange, isPassengerFieldChange, retryChange } from "@/commands/rejectedChangeCommands";
@@ -16,11 +16,23 @@ import { usePermission } from "@/hooks/useSession";
 /** Aligns the actions with the row's text. */
 const ACTIONS_INDENT = 66;
 
+/** Returns the path of the form that resubmits the change, or `null` if the user has no such form. */
+function getFixPath({ change, passenger, voyage }: RejectedChange, canManageVoyages: boolean): Href | null {
+  if (passenger && isPassengerFieldChange(change)) {
+    return `${getPassengerPath(passenger)}/edit`;
+  }
+  const isVoyageUpsert = change.entity === "voyage" && change.op === "upsert";
+  return isVoyageUpsert && canManageVoyages && voyage && !voyage.deleted
+    ? `/voyages/${voyage.id}/edit`
+    : null;
+}
+
 export function RejectedChangeRow({ rejectedChange }: { rejectedChange: RejectedChange }): ReactNode {
-  const { change, passenger, includesCheckIn } = rejectedChange;
+  const { change, includesCheckIn } = rejectedChange;
   const { title, cause } = describeRejectedChange(rejectedChange);
   const { dialogs } = useAdapters();
   const canDiscardCheckIn = usePermission("discardCheckIn");
+  const fixPath = getFixPath(rejectedChange, usePermission("manageVoyages"));
   const retryCommand = useCommand(retryChange, { errorTitle: "Not retried" });
   const discardCommand = useCommand(discardChange, { errorTitle: "Not discarded" });
 
@@ -54,9 +66,7 @@ export function RejectedChangeRow({ rejectedChange }: { rejectedChange: Rejected
         style={styles.summary}
       />
       <View style={styles.actions}>
-        {passenger && isPassengerFieldChange(change) ? (
-          <PillButton label="Fix" onPress={() => router.navigate(`${getPassengerPath(passenger)}/edit`)} />
-        ) : null}
+        {fixPath ? <PillButton label="Fix" onPress={() => router.navigate(fixPath)} /> : null}
         <PillButton label="Retry" onPress={() => retryCommand.run(change.id)} />
         <PillButton label="Discard" tone="neutral" onPress={confirmDiscard} />
       </View>

@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { RetrySyncButton } from "@/components/voyages/RetrySyncButton";
 import { usePermission } from "@/hooks/useSession";
@@ -16,7 +18,11 @@ export function EmptyVoyageList(): ReactNode {
   const canManageVoyages = usePermission("manageVoyages");
   return (
     <EmptyState icon="boat" {...(canManageVoyages ? ADMIN_TEXTS : STAFF_TEXTS)}>
-      <RetrySyncButton label="Check again" />
+      {canManageVoyages ? (
+        <Button label="Create a voyage" icon="add" onPress={() => router.navigate("/voyages/new")} />
+      ) : (
+        <RetrySyncButton label="Check again" />
+      )}
     </EmptyState>
   );
 }
