@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { TEST_LOGINS } from "@/dev/testLogins";
 import { test } from "@/e2e/support/fixtures";
 import { saveScreenshots, saveScreenshotsInAllSizes } from "@/e2e/support/saveScreenshots";
 
@@ -81,4 +82,32 @@ test("offline access expired with a pending change", async ({ api, launchDevice 
 
   await expect(device.getText(/1 change is safe/)).toBeVisible();
   await saveScreenshots(device, "sign-in/offline-access-expired");
+});
+
+test("administrator", async ({ launchDevice }) => {
+  const device = await launchDevice("admin");
+
+  await device.openTab("Settings");
+
+  await expect(device.getText("Staff accounts")).toBeVisible();
+  await saveScreenshotsInAllSizes(device, "settings/administrator");
+});
+
+test("change password", async ({ launchDevice }) => {
+  const device = await launchDevice("agent");
+  await device.openTab("Settings");
+  await device.openRow("Change password");
+  await saveScreenshotsInAllSizes(device, "settings/change-password");
+
+  await device.getField("Current password").fill("wrong password");
+  await device.getField("New password").fill("second password");
+  await device.getField("Repeat new password").fill("second password");
+  await device.pressButton("Save password");
+  await expect(device.getText("This is not your current password")).toBeVisible();
+  await saveScreenshots(device, "settings/change-password-rejected");
+
+  await device.getField("Current password").fill(TEST_LOGINS.agent.password);
+  await device.pressButton("Save password");
+  await expect(device.getText("Password changed")).toBeVisible();
+  await saveScreenshots(device, "settings/change-password-done");
 });

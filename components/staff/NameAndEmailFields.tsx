@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useFormContext } from "react-hook-form";
+import { getNextKeyProps } from "@/components/form/getNextKeyProps";
+import { TextField } from "@/components/form/TextField";
+
+export const EMAIL_TAKEN_ERROR = {
+  name: "email",
+  message: "This e-mail address already has an account",
+} as const;
+
+interface Props {
+  autoFocus?: boolean;
+  /** The field to which the return key moves from the e-mail address. */
+  nextField?: string;
+}
+
+/** Edits `displayName` and `email` in the enclosing `FormProvider`. */
+export function NameAndEmailFields({ autoFocus, nextField }: Props): ReactNode {
+  const { setFocus } = useFormContext();
+  return (
+    <>
+      <TextField
+        name="displayName"
+        label="Name"
+        icon="person-outline"
+        placeholder="Full name"
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        {...getNextKeyProps(() => setFocus("email"))}
+      />
+      <TextField
+        name="email"
+        label="E-mail"
+        icon="mail-outline"
+        placeholder="name@company.com"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        {...(nextField ? getNextKeyProps(() => setFocus(nextField)) : { enterKeyHint: "done" })}
+      />
+    </>
+  );
+}
