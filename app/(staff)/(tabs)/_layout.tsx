@@ -36,6 +36,7 @@ export default function TabLayout(): ReactNode {
       }}
     >
       <Tabs.Screen name="index" options={buildTabOptions("Voyages", "boat")} />
+      <Tabs.Screen name="search" options={buildTabOptions("Search", "search")} />
       <Tabs.Screen name="settings" options={buildTabOptions("Settings", "settings")} />
     </Tabs>
   );

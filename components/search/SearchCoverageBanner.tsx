@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Banner } from "@/components/Banner";
+import type { IconName } from "@/components/Icon";
+import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { formatQuantity } from "@/formatting/counts";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import type { PassengerSearch } from "@/hooks/usePassengerSearch";
+import type { ServerSearchState } from "@/hooks/useServerSearch";
+
+const CAUSES: Partial<Record<ServerSearchState, { icon: IconName; title: string }>> = {
+  offline: { icon: "cloud-offline", title: "You’re offline." },
+  failed: { icon: "cloud-offline", title: "The server has a problem." },
+  slow: { icon: "hourglass", title: "The server is slow." },
+};
+
+/** Says why the search does not cover all voyages, if it does not. */
+export function SearchCoverageBanner({ search }: { search: PassengerSearch }): ReactNode {
+  const { serverState, downloadedVoyageCount } = search;
+  const cause = CAUSES[serverState];
+  const message =
+    downloadedVoyageCount === 0
+      ? "No voyage is saved on this phone yet."
+      : `Searching only the ${formatQuantity(downloadedVoyageCount, "voyage")} saved on this phone.`;
+  useAnnouncement(cause && `${cause.title} ${message}`);
+
+  return cause ? (
+    <View style={styles.container}>
+      <Banner {...cause} message={message} />
+    </View>
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.xs },
+});
