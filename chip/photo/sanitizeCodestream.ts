@@ -1,5 +1,6 @@
 // The `jpeg2000` decoder trusts its input: it allocates what the headers declare, and returns wrong pixels
 // for features that it lacks. This file checks the headers first (ITU-T T.800 Annex A).
+// Only the decoder parses packet headers, so their limits are in patches/jpeg2000+1.1.1.patch.
 import { invariant } from "es-toolkit";
 import { createDataView } from "@/chip/encoding/bytes";
 import { validateDimensions } from "@/chip/photo/bitmap";

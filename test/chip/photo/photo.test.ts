@@ -26,6 +26,20 @@ function patchGradient(markerName, offset, hex, name = "jp2") {
   return bytes;
 }
 
+/** Returns a greyscale codestream of 1024 × 1024 pixels. By default it has one code-block in one packet. */
+function buildCodestream(packets, codingStyle = "FF52 000C 00 00 0001 00 00 08 08 00 01") {
+  const segments = [
+    "FF4F",
+    "FF51 0029 0000 00000400 00000400 00000000 00000000 00000400 00000400 00000000 00000000 0001 070101",
+    codingStyle,
+    "FF5C 0004 40 40",
+    "FF90 000A 0000 00000000 00 01",
+    `FF93 ${packets}`,
+    "FFD9",
+  ];
+  return parseHex(segments.join(""));
+}
+
 describe("decodeJpeg2000", () => {
   it.each(["jp2", "codestream", "tiled", "layered", "segmentationSymbols", "predictableTermination"])(
     "decodes every pixel of the %s gradient",
@@ -70,6 +84,26 @@ describe("decodeJpeg2000", () => {
     ["colr", 7, "00000012", "color space 18"],
   ])("rejects %s offset %i with value %s: %s", (markerName, offset, hex, expectedMessage) => {
     expect(() => decodeJpeg2000(patchGradient(markerName, offset, hex))).toThrow(expectedMessage);
+  });
+
+  it("rejects a packet header that declares 256 MB of data", () => {
+    expect(() => decodeJpeg2000(buildCodestream("EFFF7FFE 80000000"))).toThrow(
+      `codedLength ${2 ** 28} exceeds`
+    );
+  });
+
+  it("rejects a packet header that declares 37 coding passes over a million samples", () => {
+    expect(() => decodeJpeg2000(buildCodestream("FF780000"))).toThrow(
+      `samplePassCount ${37 * 1024 * 1024} exceeds`
+    );
+  });
+
+  it("rejects 10,001 packets", () => {
+    const threeLayersOf4096Precincts = "FF52 000D 01 00 0003 00 00 02 02 00 01 44";
+
+    expect(() => decodeJpeg2000(buildCodestream("00".repeat(10_001), threeLayersOf4096Precincts))).toThrow(
+      "packetCount exceeds 10000"
+    );
   });
 
   it("rejects precincts of 2 × 2 pixels", () => {
