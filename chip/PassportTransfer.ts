@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit";
 import { NO_BYTES } from "@/chip/apdu/apdu";
 import type { Channel } from "@/chip/apdu/channel";
 import type { ProgressReporter } from "@/chip/createProgressReporter";
-import { InvalidMrzError } from "@/chip/errors";
+import { InvalidMrzError, ProtocolError } from "@/chip/errors";
 import { BlockSizer } from "@/chip/files/BlockSizer";
 import { extractMrzFields } from "@/chip/files/dg1";
 import { DATA_GROUP_NUMBER, ELEMENTARY_FILES } from "@/chip/files/elementaryFiles";
@@ -10,6 +10,9 @@ import { FileTransfer } from "@/chip/files/FileTransfer";
 import { isDataGroupListed, parseSod, type Sod } from "@/chip/integrity/parseSod";
 import type { IsoDate } from "@/domain/dates";
 import type { MrzFields } from "@/domain/mrz/types";
+
+/** Fewer than the rejections after which `FileTransfer` fails the whole read. */
+const MAX_DG11_ATTEMPT_COUNT = 2;
 
 /** The data that the chip returned. An absent data group is empty. */
 export interface PassportData {
@@ -29,6 +32,7 @@ export class PassportTransfer {
     dg11: new FileTransfer(ELEMENTARY_FILES.dg11, this.blockSizer),
     sod: new FileTransfer(ELEMENTARY_FILES.sod, this.blockSizer),
   };
+  private dg11FailureCount = 0;
   private readonly progress: ProgressReporter;
   private readonly referenceDate: IsoDate;
 
@@ -63,9 +67,23 @@ export class PassportTransfer {
       await files.sod.readToEnd(channel, (fraction) => progress.reportPhase("checkingIntegrity", fraction))
     );
     // EF.SOD is the signed list of data groups. The unsigned list in EF.COM is not read.
-    const dg11 = isDataGroupListed(sod, DATA_GROUP_NUMBER.dg11)
-      ? await files.dg11.readToEnd(channel)
-      : NO_BYTES;
+    const dg11 = isDataGroupListed(sod, DATA_GROUP_NUMBER.dg11) ? await this.readDg11(channel) : NO_BYTES;
     return { fields, dg1, dg2, dg11, sod };
+  }
+
+  /** DG11 is optional and an issuer can restrict access to it, so it counts as absent if it keeps failing. */
+  private async readDg11(channel: Channel): Promise<Uint8Array> {
+    try {
+      return await this.files.dg11.readToEnd(channel);
+    } catch (error) {
+      if (!(error instanceof ProtocolError)) {
+        throw error;
+      }
+      this.dg11FailureCount += 1;
+      if (this.dg11FailureCount < MAX_DG11_ATTEMPT_COUNT) {
+        throw error;
+      }
+      return NO_BYTES;
+    }
   }
 }

@@ -15,6 +15,9 @@ export class AccessDeniedError extends ChipError {}
 /** The chip sent malformed data, a wrong MAC or an unexpected status word. */
 export class ProtocolError extends ChipError {}
 
+/** The chip rejected the transfer of a file in several sessions. */
+export class UnreadableFileError extends ChipError {}
+
 /** EF.SOD is well-formed, but uses an algorithm that the reader does not implement. */
 export class UnsupportedAlgorithmError extends ChipError {}
 

@@ -26,11 +26,14 @@ function classifyError(error: ChipError): ChipReadFailure {
 }
 
 function buildResult({ fields, dg1, dg2, dg11, sod }: PassportData): ChipReadResult {
-  const dataGroups = new Map([
+  const dataGroups = new Map<number, Uint8Array>([
     [DATA_GROUP_NUMBER.dg1, dg1],
     [DATA_GROUP_NUMBER.dg2, dg2],
-    [DATA_GROUP_NUMBER.dg11, dg11],
   ]);
+  // DG11 does not identify the holder, so it is checked only if it was read.
+  if (dg11.length > 0) {
+    dataGroups.set(DATA_GROUP_NUMBER.dg11, dg11);
+  }
   return {
     outcome: "read",
     fields,

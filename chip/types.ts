@@ -44,7 +44,7 @@ export interface FaceImage {
 
 /**
  * - `valid`: the data groups match EF.SOD, and its signature matches the certificate in EF.SOD.
- * - `invalid`: a hash or the signature differs, or EF.SOD or a listed data group is missing or malformed.
+ * - `invalid`: a hash or the signature differs, or EF.SOD or a listed DG2 is missing or malformed.
  * - `unsupported`: no check failed, but one could not run because of an unknown algorithm or a missing certificate.
  */
 export type IntegrityStatus = "valid" | "invalid" | "unsupported";

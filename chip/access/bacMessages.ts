@@ -11,6 +11,7 @@ import type { AccessKey } from "@/domain/mrz/types";
 export const BAC_NONCE_LENGTH = 8;
 export const BAC_KEY_LENGTH = 16;
 const CIPHERTEXT_LENGTH = 2 * BAC_NONCE_LENGTH + BAC_KEY_LENGTH;
+export const BAC_MESSAGE_LENGTH = CIPHERTEXT_LENGTH + MAC_LENGTH;
 
 /** The random values that one side contributes to the session. */
 interface BacShare {
@@ -39,7 +40,7 @@ export function decryptBacMessage(
   recipientNonce: Uint8Array
 ): BacShare {
   const ciphertext = message.subarray(0, CIPHERTEXT_LENGTH);
-  const mac = message.subarray(CIPHERTEXT_LENGTH, CIPHERTEXT_LENGTH + MAC_LENGTH);
+  const mac = message.subarray(CIPHERTEXT_LENGTH, BAC_MESSAGE_LENGTH);
   if (!equalBytes(mac, TRIPLE_DES.calculateMac(keys.macKey, ciphertext))) {
     throw new ProtocolError("BAC message has an incorrect MAC");
   }

@@ -6,15 +6,25 @@ import type { Terminal } from "@/chip/access/types";
 import { type Channel, executeCommand } from "@/chip/apdu/channel";
 import { buildSelectApplication, buildSelectMasterFile } from "@/chip/apdu/commands";
 import { createSecureChannel } from "@/chip/apdu/createSecureChannel";
+import { STATUS_WORD } from "@/chip/apdu/statusWords";
 import { AccessDeniedError, ProtocolError } from "@/chip/errors";
 import { BlockSizer } from "@/chip/files/BlockSizer";
 import { ELEMENTARY_FILES } from "@/chip/files/elementaryFiles";
 import { FileTransfer } from "@/chip/files/FileTransfer";
 
+/**
+ * Leaves the passport application, which iOS preselects. Some chips reject the file ID, and others ignore
+ * a command without it. A chip that rejects both forms can still serve EF.CardAccess.
+ */
+async function selectMasterFile(plainChannel: Channel): Promise<void> {
+  const { statusWord } = await plainChannel.sendCommand(buildSelectMasterFile("withFileId"));
+  if (statusWord !== STATUS_WORD.success) {
+    await plainChannel.sendCommand(buildSelectMasterFile("withoutFileId"));
+  }
+}
+
 async function readCardAccess(plainChannel: Channel): Promise<Uint8Array> {
-  // iOS preselects the passport application. Chips that reject SELECT MF can still serve
-  // EF.CardAccess, so the status word is ignored.
-  await plainChannel.sendCommand(buildSelectMasterFile());
+  await selectMasterFile(plainChannel);
   return new FileTransfer(ELEMENTARY_FILES.cardAccess, new BlockSizer()).readToEnd(plainChannel);
 }
 

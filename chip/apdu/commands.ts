@@ -1,7 +1,7 @@
 // Every command that the reader sends.
 import { numberToBytesBE } from "@noble/curves/utils.js";
 import { hexToBytes } from "@noble/hashes/utils.js";
-import { type CommandApdu, MAX_EXTENDED_LE, MAX_SHORT_LC, MAX_SHORT_LE } from "@/chip/apdu/apdu";
+import { type CommandApdu, MAX_EXTENDED_LE, MAX_SHORT_LC, MAX_SHORT_LE, NO_BYTES } from "@/chip/apdu/apdu";
 import { encodeUnsigned } from "@/chip/encoding/bytes";
 import { encodeTlv } from "@/chip/encoding/tlv";
 
@@ -33,9 +33,9 @@ function buildSelect(p1: number, data: Uint8Array): CommandApdu {
   return { cla: CLA.plain, ins: INS.select, p1, p2: SELECT_P2_NO_RESPONSE_DATA, data };
 }
 
-/** Selects the chip's root directory, which contains EF.CardAccess. */
-export function buildSelectMasterFile(): CommandApdu {
-  return buildSelect(SELECT_P1.masterFile, MASTER_FILE_ID);
+/** Selects the chip's root directory, which contains EF.CardAccess. ISO/IEC 7816-4 allows both forms. */
+export function buildSelectMasterFile(form: "withFileId" | "withoutFileId"): CommandApdu {
+  return buildSelect(SELECT_P1.masterFile, form === "withFileId" ? MASTER_FILE_ID : NO_BYTES);
 }
 
 /** Selects the directory that contains the data groups and EF.SOD. */
@@ -62,8 +62,8 @@ export function buildGetChallenge(nonceLength: number): CommandApdu {
   return { cla: CLA.plain, ins: INS.getChallenge, p1: 0, p2: 0, le: nonceLength };
 }
 
-export function buildExternalAuthenticate(data: Uint8Array): CommandApdu {
-  return { cla: CLA.plain, ins: INS.externalAuthenticate, p1: 0, p2: 0, data, le: data.length };
+export function buildExternalAuthenticate(data: Uint8Array, le: number): CommandApdu {
+  return { cla: CLA.plain, ins: INS.externalAuthenticate, p1: 0, p2: 0, data, le };
 }
 
 /** MSE:Set AT starts PACE. It has no Le, because some chips reject one. */

@@ -17,7 +17,7 @@ export const ASN1_TAG = {
   set: 0x31,
 } as const;
 
-interface Tlv {
+export interface Tlv {
   tag: number;
   value: Uint8Array;
   /** The tag, length and value as received. */
@@ -58,7 +58,7 @@ export function decodeTlvHeader(bytes: Uint8Array): TlvHeader {
 }
 
 /** Decodes the first TLV of `bytes`, and ignores the bytes after it. */
-function decodeTlv(bytes: Uint8Array): Tlv {
+export function decodeTlv(bytes: Uint8Array): Tlv {
   const { tag, headerLength, totalLength } = decodeTlvHeader(bytes);
   if (totalLength > bytes.length) {
     throw new ProtocolError(`TLV length ${totalLength} exceeds buffer length ${bytes.length}`);

@@ -10,7 +10,7 @@ import {
   STATUS_WORD,
 } from "@/chip/apdu/statusWords";
 import { decodeTlvHeader } from "@/chip/encoding/tlv";
-import { ProtocolError } from "@/chip/errors";
+import { ProtocolError, UnreadableFileError } from "@/chip/errors";
 import type { BlockSizer } from "@/chip/files/BlockSizer";
 import { type ElementaryFile, FILE_HEADER_LENGTH } from "@/chip/files/elementaryFiles";
 import { getBlockCapacity, readBlock } from "@/chip/files/readBlock";
@@ -41,7 +41,7 @@ export class FileTransfer {
 
   /**
    * Reads the remaining bytes and returns the file. The result is empty if the chip has no such file, and
-   * incomplete if the chip withholds bytes or declares an invalid length; the check against EF.SOD detects both.
+   * incomplete if the file ends early or declares an invalid length; the check against EF.SOD detects both.
    */
   async readToEnd(channel: Channel, onProgress?: (fraction: number) => void): Promise<Uint8Array> {
     if (this.offset < this.endOffset) {
@@ -122,10 +122,13 @@ export class FileTransfer {
 
   private handleRejection(statusWord: number): void {
     this.rejectionCount += 1;
+    const message = `File 0x${this.file.fileId.toString(16)} returned status word ${formatStatusWord(statusWord)} at offset ${this.offset}`;
     if (this.rejectionCount < MAX_REJECTION_COUNT) {
-      throw new ProtocolError(
-        `File 0x${this.file.fileId.toString(16)} returned status word ${formatStatusWord(statusWord)} at offset ${this.offset}`
-      );
+      throw new ProtocolError(message);
+    }
+    // The part of a genuine file would fail its hash, and a failed read would look like altered data.
+    if (!isPastEndOfFile(statusWord)) {
+      throw new UnreadableFileError(message);
     }
     this.stopTransfer();
   }

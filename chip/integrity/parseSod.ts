@@ -4,6 +4,7 @@ import { AsnConvert } from "@peculiar/asn1-schema";
 import { AlgorithmIdentifier, type SubjectPublicKeyInfo } from "@peculiar/asn1-x509";
 import { attempt } from "es-toolkit";
 import { decodeUnsigned } from "@/chip/encoding/bytes";
+import { normalizeBer } from "@/chip/encoding/normalizeBer";
 import { ASN1_TAG, decodeTlvList, getTlvValue } from "@/chip/encoding/tlv";
 import { ProtocolError } from "@/chip/errors";
 import { ELEMENTARY_FILES } from "@/chip/files/elementaryFiles";
@@ -19,7 +20,9 @@ export interface Sod {
 }
 
 function decodeSignedContent(signedContent: Uint8Array): Pick<Sod, "hashOid" | "dataGroupHashes"> {
-  const [, hashAlgorithm, hashList] = decodeTlvList(getTlvValue(signedContent, ASN1_TAG.sequence));
+  const [, hashAlgorithm, hashList] = decodeTlvList(
+    getTlvValue(normalizeBer(signedContent), ASN1_TAG.sequence)
+  );
   if (!(hashAlgorithm && hashList)) {
     throw new ProtocolError("LDSSecurityObject has fewer than 3 members");
   }
@@ -33,7 +36,10 @@ function decodeSignedContent(signedContent: Uint8Array): Pick<Sod, "hashOid" | "
 }
 
 function decodeSod(file: Uint8Array): Sod {
-  const contentInfo = AsnConvert.parse(getTlvValue(file, ELEMENTARY_FILES.sod.tag), ContentInfo);
+  const contentInfo = AsnConvert.parse(
+    normalizeBer(getTlvValue(file, ELEMENTARY_FILES.sod.tag)),
+    ContentInfo
+  );
   const {
     encapContentInfo,
     signerInfos,

@@ -28,6 +28,9 @@ export class SimulatedFileSystem {
       this.selectedFile = this.findFile(decodeUnsigned(data));
       return buildResponse(this.selectedFile ? STATUS_WORD.success : STATUS_WORD.fileNotFound);
     }
+    if (p1 === SELECT_P1.masterFile && data.length > 0 && this.options.rejectsMasterFileId) {
+      return buildResponse(STATUS_WORD.functionNotSupported);
+    }
     this.selectedFile = undefined;
     this.isApplicationSelected = p1 === SELECT_P1.application;
     const { selectMasterFileStatusWord = STATUS_WORD.success } = this.options;
@@ -35,9 +38,12 @@ export class SimulatedFileSystem {
   }
 
   handleReadBinary({ ins, p1, p2, data, le }: ReceivedCommand, isAuthenticated: boolean): ResponseApdu {
-    const { maxReadLength = Number.POSITIVE_INFINITY, lengthError } = this.options;
+    const { maxReadLength = Number.POSITIVE_INFINITY, lengthError, failedRead } = this.options;
     if (!this.selectedFile || (this.isApplicationSelected && !isAuthenticated)) {
       return buildResponse(STATUS_WORD.securityStatusNotSatisfied);
+    }
+    if (failedRead && this.selectedFile === this.files[failedRead.fileName]) {
+      return buildResponse(failedRead.statusWord);
     }
     if (le > maxReadLength) {
       const suggestedLength = maxReadLength < MAX_SHORT_LE ? maxReadLength : 0;

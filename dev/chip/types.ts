@@ -35,7 +35,12 @@ export interface SimulatedChipOptions {
   /** The chip searches for a PACE key whose shared secret starts with a zero byte. This takes seconds. */
   forcesLeadingZero?: boolean;
   rejectsLeOnSelectAndMse?: boolean;
+  /** SELECT MF returns this status word, but EF.CardAccess is readable. */
   selectMasterFileStatusWord?: number;
+  /** SELECT MF with the file ID 3F00 fails, and the passport application stays selected. */
+  rejectsMasterFileId?: boolean;
+  /** EXTERNAL AUTHENTICATE returns 6700 unless its Le is the maximum. */
+  requiresMaxLeInBac?: boolean;
 
   // Reading.
   /** READ BINARY with a larger Le returns `lengthError`. */
@@ -44,6 +49,8 @@ export interface SimulatedChipOptions {
   lengthError?: "wrongLength" | "wrongLe";
   /** The response to an Le that exceeds the file. Defaults to the remaining data with 9000. */
   pastEndResponse?: { statusWord: number; hasData: boolean };
+  /** Every READ BINARY of this file returns `statusWord`. */
+  failedRead?: { fileName: keyof ChipFiles; statusWord: number };
   /** A rejected command has no MAC and does not increment the send sequence counter for its response. */
   skipsCounterOnRejection?: boolean;
 }

@@ -81,6 +81,16 @@ describe("access control quirks", () => {
     expect(await readFiles(PACE_FILES, options)).toMatchObject(VALID_READ);
   });
 
+  it("leaves the preselected application when SELECT MF rejects the file ID", async () => {
+    expect(await readFiles(PACE_FILES, { isPaceOnly: true, rejectsMasterFileId: true })).toMatchObject(
+      VALID_READ
+    );
+  });
+
+  it("repeats BAC with the maximum Le after 6700", async () => {
+    expect(await readFiles(buildFiles(), { requiresMaxLeInBac: true })).toMatchObject(VALID_READ);
+  });
+
   it.each([
     ["ECDH", { parameterId: 8 }],
     ["DH", { mapping: PACE_MAPPING.dhGeneric, parameterId: 0 }],
@@ -175,6 +185,27 @@ describe("READ BINARY quirks", () => {
       expect(countCommands(transport.commands, INS.readBinaryOdd)).toBeGreaterThan(0);
     }
   );
+});
+
+describe.each([
+  ["with a MAC", false],
+  ["without a MAC", true],
+])("a genuine chip that rejects READ BINARY %s", (_, skipsCounterOnRejection) => {
+  it.each(["dg2", "sod"])("is unreadable when %s returns 6F00", async (fileName) => {
+    const failedRead = { fileName, statusWord: 0x6f_00 };
+
+    expect(await readFiles(buildFiles(), { failedRead, skipsCounterOnRejection })).toEqual({
+      outcome: "unreadable",
+    });
+  });
+
+  it("is valid without placeOfBirth when dg11 returns 6982", async () => {
+    const failedRead = { fileName: "dg11", statusWord: 0x69_82 };
+
+    const result = await readFiles(buildFiles(), { failedRead, skipsCounterOnRejection });
+
+    expect(result).toMatchObject({ ...VALID_READ, placeOfBirth: null });
+  });
 });
 
 describe("data quirks", () => {

@@ -1,4 +1,4 @@
-import { ProtocolError } from "@/chip/errors";
+import { ProtocolError, UnreadableFileError } from "@/chip/errors";
 import { BlockSizer } from "@/chip/files/BlockSizer";
 import { ELEMENTARY_FILES } from "@/chip/files/elementaryFiles";
 import { FileTransfer } from "@/chip/files/FileTransfer";
@@ -22,12 +22,12 @@ describe("FileTransfer", () => {
     expect(await runSession(transfer, ["0405 9000"])).toEqual(parseHex("3105 0102030405"));
   });
 
-  it("stops after three consecutive blocks of one byte", async () => {
+  it("fails after three consecutive blocks of one byte", async () => {
     const transfer = createTransfer();
     await expect(runSession(transfer, ["317F010203 9000", "04 9000"])).rejects.toThrow(ProtocolError);
     await expect(runSession(transfer, ["05 9000"])).rejects.toThrow(ProtocolError);
 
-    expect(await runSession(transfer, ["06 9000"])).toEqual(parseHex("317F 010203040506"));
+    await expect(runSession(transfer, ["06 9000"])).rejects.toThrow(UnreadableFileError);
   });
 
   it("stops at a header that declares more than maxLength", async () => {

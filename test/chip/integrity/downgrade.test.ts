@@ -17,10 +17,8 @@ describe("a chip that alters or withholds files", () => {
     ["one bit of DG2 differs", { dg2: flipBits(files.dg2, 2000) }],
     ["DG11 has another place of birth", { dg11: buildDg11("OSLO") }],
     ["DG2 is hidden", { dg2: undefined }],
-    ["DG11 is hidden", { dg11: undefined }],
     ["EF.SOD is hidden", { sod: undefined }],
     ["DG2 is truncated", { dg2: files.dg2.subarray(0, 2000) }],
-    ["DG11 is truncated", { dg11: files.dg11.subarray(0, 3) }],
     ["EF.SOD is truncated", { sod: files.sod.subarray(0, -1) }],
     ["EF.SOD is not a SignedData", { sod: parseHex("7704 01020304") }],
     ["DG2 declares 16 MB", { dg2: parseHex("75 83FFFFFF 00") }],
@@ -32,6 +30,16 @@ describe("a chip that alters or withholds files", () => {
 
   it("is invalid when built with isAltered", async () => {
     expect(await readFiles(buildFiles({ isAltered: true }))).toMatchObject(INVALID_READ);
+  });
+
+  it.each([
+    ["hidden", undefined],
+    ["truncated", files.dg11.subarray(0, -1)],
+  ])("has no placeOfBirth when a listed DG11 is %s", async (_, dg11) => {
+    expect(await readFiles({ ...files, dg11 })).toMatchObject({
+      ...VALID_READ,
+      placeOfBirth: null,
+    });
   });
 
   it("ignores a DG11 that EF.SOD does not list", async () => {

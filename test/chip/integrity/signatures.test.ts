@@ -1,5 +1,6 @@
 import { p256 } from "@noble/curves/nist.js";
 import { id_rsaEncryption, id_sha256WithRSAEncryption } from "@peculiar/asn1-rsa";
+import { base64 } from "@scure/base";
 import { CURVES } from "@/chip/crypto/curves";
 import { checkIntegrity } from "@/chip/integrity/checkIntegrity";
 import { parseSod } from "@/chip/integrity/parseSod";
@@ -7,6 +8,7 @@ import { buildSod } from "@/dev/chip/buildSod";
 import { createTestSigner } from "@/dev/chip/createTestSigner";
 import { flipBits, parseHex } from "@/test/chip/support/hex";
 import { createEcdsaSigner, createPkcs1Signer, createPssSigner } from "@/test/chip/support/nodeSigners";
+import opensslSods from "@/test/chip/support/opensslSods.json";
 
 const DATA_GROUPS = new Map([[1, parseHex("6103010203")]]);
 
@@ -37,6 +39,19 @@ describe.each(["explicit", "named"])("ECDSA with %s curve parameters", (paramEnc
 
   it("returns unsupported on brainpoolP256t1", () => {
     expect(checkSigner(createEcdsaSigner("sha256", "brainpoolP256t1", paramEncoding))).toBe("unsupported");
+  });
+});
+
+// The option -stream writes indefinite lengths, and the signed content as a segmented OCTET STRING.
+describe.each(Object.entries(opensslSods))("EF.SOD of %s", (_, encodedSod) => {
+  const sod = base64.decode(encodedSod);
+
+  it("returns valid for the signed data group", () => {
+    expect(checkIntegrity(parseSod(sod), DATA_GROUPS)).toBe("valid");
+  });
+
+  it("returns invalid for another data group", () => {
+    expect(checkIntegrity(parseSod(sod), new Map([[1, parseHex("6103010204")]]))).toBe("invalid");
   });
 });
 
