@@ -107,7 +107,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
-  labelCell: { flex: 6 },
-  valueCell: { flex: 7 },
+  // `minWidth` keeps a long word from widening its cell.
+  labelCell: { flex: 6, minWidth: 0 },
+  valueCell: { flex: 7, minWidth: 0 },
   iconCell: { width: ICON_SIZE.sm },
 });

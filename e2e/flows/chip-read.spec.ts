@@ -43,6 +43,17 @@ test("corrects the access key after access is denied", async ({ openPassenger })
   await expect(device.getByRole("heading", "Verified")).toBeVisible();
 });
 
+test("keeps the record column aligned when a surname is one long word", async ({ openPassenger }) => {
+  const surname = "Wolfeschlegelsteinhausenbergerdorff";
+  const { device } = await openPassenger({ record: { surname, givenNames: "Maja" } });
+  await startChipRead(device);
+
+  const surnameCell = device.getField(/^Surname: /).getByText(surname);
+  const givenNamesCell = device.getField(/^Given names: /).getByText("Maja", { exact: true });
+
+  expect((await surnameCell.boundingBox())?.x).toBe((await givenNamesCell.boundingBox())?.x);
+});
+
 test("hides the action on a device without NFC", async ({ openPassenger }) => {
   const { device } = await openPassenger();
   await expect(device.getButton(READ_CHIP_BUTTON).first()).toBeVisible();
