@@ -65,6 +65,11 @@ export function ActionMenu({ details, onSelect, onClose }: Props): ReactNode {
     },
   });
 
+  function openReport(): void {
+    onClose();
+    router.navigate(`/voyages/${voyage.id}/report?passengerId=${passenger.id}`);
+  }
+
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Delete ${formatFullName(passenger)}?`,
@@ -84,6 +89,13 @@ export function ActionMenu({ details, onSelect, onClose }: Props): ReactNode {
         message={`${formatCabin(passenger.cabin)} · ${passenger.bookingCode}`}
       />
       <Group>
+        <ActionRow
+          title="Guest PDF"
+          description="Details, checks and signed rules"
+          icon="document-text"
+          fill="teal"
+          onPress={openReport}
+        />
         <ActionRow
           title="Undo check-in"
           description="Mark as not on board"

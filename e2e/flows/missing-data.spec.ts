@@ -1,0 +1,48 @@
+import { expect } from "@playwright/test";
+import { range } from "es-toolkit";
+import { test } from "@/e2e/support/fixtures";
+import { VIEWPORTS } from "@/e2e/support/settings";
+
+test("each kind of field opens focused in the visible part of the form", async ({ api, launchDevice }) => {
+  const voyage = await api.addVoyage();
+  await api.addPassenger(voyage.id, { sex: null, nationality: null, docNumber: null, docExpiry: null });
+  const device = await launchDevice("supervisor");
+  await device.page.setViewportSize(VIEWPORTS.small);
+  await device.openRow(voyage.name);
+  await device.pressButton("1 missing data");
+
+  for (const label of ["Passport number", "Passport expiry", "Nationality", "Sex"]) {
+    await device.pressButton(new RegExp(`^${label}: add`));
+
+    const field = device.getField(label);
+    await expect(field).toBeInViewport({ ratio: 1 });
+    await expect(field.and(device.page.locator(":focus, :focus > *"))).toBeVisible();
+    await device.pressButton("Close");
+  }
+});
+
+test("saving returns to the same position in the list", async ({ api, launchDevice }) => {
+  const voyage = await api.addVoyage();
+  for (const number of range(10, 100)) {
+    await api.addPassenger(voyage.id, { givenNames: "Ada", surname: `Berg ${number}`, placeOfBirth: null });
+  }
+  const device = await launchDevice("supervisor");
+  await device.openRow(voyage.name);
+  await device.pressButton("90 missing data");
+  const previousName = device.getText("Berg 79, Ada");
+  const fieldButton = device.getButton("Place of birth: add for Ada Berg 80");
+  await device.page.getByTestId("missing-data-list").hover();
+  await expect(async () => {
+    await device.page.mouse.wheel(0, 200);
+    await expect(device.getText("Berg 81, Ada")).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  const position = await previousName.boundingBox();
+
+  await fieldButton.click();
+  await device.getField("Place of birth").fill("Oslo");
+  await device.pressButton(/^Save/);
+
+  await expect(device.getText("89 passengers · 89 fields")).toBeVisible();
+  await expect(fieldButton).toBeHidden();
+  await expect.poll(() => previousName.boundingBox()).toEqual(position);
+});
