@@ -28,7 +28,7 @@ const NO_MATCH: Explanation = {
 const NO_MATCH_ON_DEVICE: Explanation = {
   fill: "slate",
   title: "Not found on this phone",
-  message: "They may be on another voyage. The search tries again by itself.",
+  message: "They may be on another voyage. The rest are searched as soon as the server answers.",
 };
 
 /** Returns `null` while the server can still find a passenger. */

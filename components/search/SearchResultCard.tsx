@@ -1,6 +1,6 @@
 import { router } from "expo-router";
-import { Fragment, type ReactNode } from "react";
-import { Keyboard, Pressable, StyleSheet } from "react-native";
+import type { ReactNode } from "react";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Group } from "@/components/Group";
 import { Icon } from "@/components/Icon";
@@ -8,7 +8,7 @@ import { ListRow } from "@/components/ListRow";
 import { PassengerName } from "@/components/PassengerName";
 import { Pill } from "@/components/Pill";
 import { StatusDot } from "@/components/StatusDot";
-import { getStatusPillProps, listResultDetails } from "@/components/search/resultLabels";
+import { getStatusPillProps, listResultDetails, type ResultDetail } from "@/components/search/resultLabels";
 import { VoyageTile } from "@/components/voyages/VoyageTile";
 import { STATUS_COLOR_LABELS } from "@/constants/labels";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
@@ -23,6 +23,26 @@ const LEADING_SIZE = 28;
 interface Props {
   result: SearchResult;
   terms: string[][];
+}
+
+/** Each detail wraps as a whole, so that a booking code does not break at its hyphen. */
+function DetailLine({ details }: { details: ResultDetail[] }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.details}>
+      {details.map(({ field, text, isMatched }) => (
+        <AppText
+          key={field}
+          variant="caption"
+          font={field === "birthDate" ? "regular" : "mono"}
+          color={isMatched ? "primary" : "secondaryText"}
+          style={isMatched && { backgroundColor: colors.primaryContainer }}
+        >
+          {text}
+        </AppText>
+      ))}
+    </View>
+  );
 }
 
 export function SearchResultCard({ result: { passenger, voyage }, terms }: Props): ReactNode {
@@ -43,28 +63,18 @@ export function SearchResultCard({ result: { passenger, voyage }, terms }: Props
     router.navigate(getPassengerPath(passenger));
   }
 
-  const subtitle = details.map(({ field, text, isMatched }, index) => (
-    <Fragment key={field}>
-      {index > 0 ? " · " : null}
-      <AppText
-        variant="caption"
-        font={field === "birthDate" ? "regular" : "mono"}
-        color={isMatched ? "primary" : "secondaryText"}
-        style={isMatched && { backgroundColor: colors.primaryContainer }}
-      >
-        {text}
-      </AppText>
-    </Fragment>
-  ));
-
   return (
     <Pressable role="button" aria-label={accessibleName} onPress={openPassenger} style={styles.card}>
       {({ pressed }) => (
         <Group style={pressed && { backgroundColor: colors.inset }}>
           <ListRow
             leading={<StatusDot status={passenger.status} size={LEADING_SIZE} />}
-            title={<PassengerName names={passenger} />}
-            subtitle={subtitle}
+            title={
+              <>
+                <PassengerName names={passenger} />
+                <DetailLine details={details} />
+              </>
+            }
             trailing={<Icon name="chevron-forward" />}
           />
           <ListRow
@@ -86,5 +96,6 @@ export function SearchResultCard({ result: { passenger, voyage }, terms }: Props
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SCREEN_MARGIN, marginBottom: SPACING.md },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: SPACING.sm },
   voyageRow: { paddingVertical: SPACING.sm },
 });

@@ -11,14 +11,14 @@ interface ResultDetail {
   isMatched: boolean;
 }
 
-/** Lists the birth date and document number. The booking code is added if it matched or there is no document. */
+/** Lists the birth date, the document number and, if `terms` matched it, the booking code. */
 export function listResultDetails(passenger: Passenger, terms: string[][]): ResultDetail[] {
   const { birthDate, docNumber, bookingCode } = passenger;
   const matchedFields = listMatchedFields(passenger, terms);
   const fieldTexts: [IdentifyingField, string | null][] = [
     ["birthDate", birthDate && `Born ${formatDate(birthDate)}`],
     ["docNumber", docNumber],
-    ["bookingCode", matchedFields.includes("bookingCode") || docNumber === null ? bookingCode : null],
+    ["bookingCode", matchedFields.includes("bookingCode") ? bookingCode : null],
   ];
   return fieldTexts.flatMap(([field, text]) =>
     text === null ? [] : [{ field, text, isMatched: matchedFields.includes(field) }]
