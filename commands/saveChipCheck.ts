@@ -2,7 +2,7 @@ import { hashFaceImage } from "@/chip/photo/hashFaceImage";
 import type { ChipReadResult } from "@/chip/types";
 import type { Services } from "@/commands/createServices";
 import { saveDocumentCheck } from "@/commands/saveDocumentCheck";
-import { findPassengerDetails } from "@/database/queries/passengerDetails";
+import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
 import {
   comparePassport,
   type PassportComparison,
@@ -16,6 +16,16 @@ export type ChipData = Extract<ChipReadResult, { outcome: "read" }>;
 export interface ChipCheck extends PassportComparison {
   /** The record before a match copied fields from the chip. */
   comparedPassenger: PassengerFields;
+  /** The record directly after the save. */
+  savedDetails: PassengerDetails;
+}
+
+async function getPassengerDetails({ database }: Services, passengerId: string): Promise<PassengerDetails> {
+  const details = await database.read((connection) => findPassengerDetails(connection, passengerId));
+  if (!details) {
+    throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on the device`);
+  }
+  return details;
 }
 
 function compareChipData(passenger: PassengerFields, chipData: ChipData): PassportComparison {
@@ -34,10 +44,7 @@ export async function saveChipCheck(
   passengerId: string,
   chipData: ChipData
 ): Promise<ChipCheck> {
-  const details = await services.database.read((connection) => findPassengerDetails(connection, passengerId));
-  if (!details) {
-    throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on the device`);
-  }
+  const details = await getPassengerDetails(services, passengerId);
   const comparison = compareChipData(details.passenger, chipData);
   if (comparison.result !== "unconfirmed") {
     await saveDocumentCheck(services, details, {
@@ -47,5 +54,6 @@ export async function saveChipCheck(
       chipFaceHash: chipData.faceImage && hashFaceImage(chipData.faceImage),
     });
   }
-  return { ...comparison, comparedPassenger: details.passenger };
+  const savedDetails = await getPassengerDetails(services, passengerId);
+  return { ...comparison, comparedPassenger: details.passenger, savedDetails };
 }

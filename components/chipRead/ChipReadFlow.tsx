@@ -35,6 +35,11 @@ interface Props {
   scannedPassport: KeySource | null;
 }
 
+/** The live query lags behind the save, and would show the previous status beside the new result. */
+function selectCurrentDetails(liveDetails: PassengerDetails, { savedDetails }: ChipCheck): PassengerDetails {
+  return liveDetails.documentChecks.length < savedDetails.documentChecks.length ? savedDetails : liveDetails;
+}
+
 export function ChipReadFlow({ details, scannedPassport }: Props): ReactNode {
   const { passenger } = details;
   const { haptics } = useAdapters();
@@ -73,7 +78,14 @@ export function ChipReadFlow({ details, scannedPassport }: Props): ReactNode {
   }
 
   if (chipData && step.name === "result") {
-    return <ResultStep details={details} chipData={chipData} check={step.check} onReadAgain={startRead} />;
+    return (
+      <ResultStep
+        details={selectCurrentDetails(details, step.check)}
+        chipData={chipData}
+        check={step.check}
+        onReadAgain={startRead}
+      />
+    );
   }
   if (chipData && step.name === "saveError") {
     return (

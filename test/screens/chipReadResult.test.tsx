@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { QueryClient } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { extractFaceImage } from "@/chip/files/dg2";
@@ -96,6 +97,17 @@ describe("chip read result", () => {
     expect(
       await screen.findByText("Not clear to board. Document expires before voyage end.")
     ).toBeOnTheScreen();
+  });
+
+  it("shows the saved record before the live query is refetched", async () => {
+    const { finishRead } = await openChipRead();
+    const invalidateQueries = jest.spyOn(QueryClient.prototype, "invalidateQueries").mockResolvedValue();
+
+    await finishRead(buildChipData());
+    await screen.findByText("Verified");
+    invalidateQueries.mockRestore();
+
+    expect(screen.getByRole("button", { name: "Continue to signature" })).toBeOnTheScreen();
   });
 
   it("offers the passport's name after a match", async () => {
