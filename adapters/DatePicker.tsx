@@ -10,6 +10,8 @@ import type { IsoDate } from "@/domain/dates";
 
 // The pickers run in UTC, because Hermes and the system can disagree about a time zone's historical offsets.
 const TIME_ZONE = "UTC";
+// With a maximumDate and no minimumDate, the Android dialog moves every date before 1970 to 1970-01-01.
+const MINIMUM_DATE = "1900-01-01";
 
 function toPickerDate(date: IsoDate): Date {
   return new Date(`${date}T12:00:00Z`);
@@ -25,9 +27,11 @@ function AndroidDatePicker({ initialDate, maximumDate, onSelect, onDismiss }: Da
       mode: "date",
       timeZoneName: TIME_ZONE,
       value: toPickerDate(initialDate),
+      minimumDate: toPickerDate(MINIMUM_DATE),
       maximumDate: maximumDate ? toPickerDate(maximumDate) : undefined,
       onValueChange: (_event, date) => onSelect(fromPickerDate(date)),
       onDismiss,
+      onError: onDismiss,
     })
   );
   useEffect(() => {
@@ -59,6 +63,7 @@ function IosDatePicker({ title, initialDate, maximumDate, onSelect, onDismiss }:
             display="spinner"
             timeZoneName={TIME_ZONE}
             value={toPickerDate(selectedDate)}
+            minimumDate={toPickerDate(MINIMUM_DATE)}
             maximumDate={maximumDate ? toPickerDate(maximumDate) : undefined}
             onValueChange={(_event, date) => setSelectedDate(fromPickerDate(date))}
             style={styles.picker}
