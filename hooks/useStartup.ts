@@ -30,17 +30,23 @@ interface Startup {
 /** Loads the fonts and the stored state behind the splash screen, and then starts sync. */
 export function useStartup(): Startup {
   const services = useServices();
+
+  function reportError(error: unknown): void {
+    services.adapters.crashReporter.reportError(error, "startup");
+  }
+
   const {
     mutate: startApp,
     isSuccess,
     isError,
   } = useMutation({
     mutationFn: async () => {
-      await loadFonts(FONTS);
+      // The system font replaces a missing one. Only unreadable data may lead to the screen that erases it.
+      await loadFonts(FONTS).catch(reportError);
       await loadStoredState(services);
     },
     networkMode: "always",
-    onError: (error) => services.adapters.crashReporter.reportError(error, "startup"),
+    onError: reportError,
     onSettled: hideSplashScreen,
   });
 
