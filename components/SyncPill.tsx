@@ -6,15 +6,18 @@ import { Pill, type PillProps } from "@/components/Pill";
 import { TouchTarget } from "@/components/TouchTarget";
 import { SPACING } from "@/constants/layout";
 import type { QueueCounts } from "@/database/changeQueue";
+import { isVoyageDownloaded } from "@/database/queries/scanCandidates";
 import { formatCount } from "@/formatting/counts";
 import { formatTime } from "@/formatting/dates";
+import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useQueueCounts } from "@/hooks/useRecords";
 import { useServices } from "@/hooks/useServices";
 import type { SyncState } from "@/store/syncStore";
 
 function describeSync(
   { lastResult, lastSyncAt }: SyncState,
-  { pendingCount, rejectedCount }: QueueCounts
+  { pendingCount, rejectedCount }: QueueCounts,
+  isDownloadPending: boolean
 ): PillProps {
   const pendingLabel = `${formatCount(pendingCount)} pending`;
   if (lastResult === "offline") {
@@ -33,20 +36,29 @@ function describeSync(
   if (lastResult === "failed") {
     return { label: "Sync delayed", tone: "neutral", icon: "time" };
   }
-  if (lastResult === null || lastSyncAt === null) {
+  if (lastResult === null || lastSyncAt === null || isDownloadPending) {
     return { label: "Syncing", icon: "sync" };
   }
   return { label: `Synced ${formatTime(lastSyncAt)}`, icon: "cloud-done" };
+}
+
+function useIsDownloadPending(voyageId: string | null): boolean | undefined {
+  return useLiveQuery(
+    ["isDownloadPending", voyageId],
+    async (connection) => voyageId !== null && !(await isVoyageDownloaded(connection, voyageId)),
+    { keepsPreviousResult: true }
+  );
 }
 
 /** The sync indicator in a header. It opens the sync details. */
 export function SyncPill(): ReactNode {
   const syncState = useStore(useServices().syncStore);
   const queueCounts = useQueueCounts();
-  if (!queueCounts) {
+  const isDownloadPending = useIsDownloadPending(syncState.openVoyageId);
+  if (!queueCounts || isDownloadPending === undefined) {
     return null;
   }
-  const pillProps = describeSync(syncState, queueCounts);
+  const pillProps = describeSync(syncState, queueCounts, isDownloadPending);
   return (
     <TouchTarget
       label={`Sync details: ${pillProps.label}`}

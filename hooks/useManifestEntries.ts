@@ -7,7 +7,7 @@ import {
   type ManifestCriteria,
   type ManifestEntry,
 } from "@/database/queries/manifest";
-import { findVoyageDetails } from "@/database/queries/voyages";
+import { isVoyageDownloaded } from "@/database/queries/scanCandidates";
 import type { Connection } from "@/database/schema";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 
@@ -26,11 +26,8 @@ async function readManifestResult(
   limit: number
 ): Promise<ManifestResult> {
   const entries = await listManifestEntries(connection, criteria, limit);
-  if (entries.length > 0) {
-    return { entries, hasNoMatch: false };
-  }
-  const details = await findVoyageDetails(connection, criteria.voyageId);
-  return { entries, hasNoMatch: details?.downloadState === "complete" };
+  const hasNoMatch = entries.length === 0 && (await isVoyageDownloaded(connection, criteria.voyageId));
+  return { entries, hasNoMatch };
 }
 
 /** Reads the first page of entries. `loadNextPage` raises the limit until `criteria` changes. */
