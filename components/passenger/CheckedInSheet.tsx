@@ -17,9 +17,6 @@ import { formatCabin, getGivenNames } from "@/formatting/passengers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 import { useTheme } from "@/hooks/useTheme";
 
-/** Hundreds of passengers can share a placeholder cabin such as "TBA". */
-const MAX_CABIN_MATE_COUNT = 12;
-
 interface Props {
   passenger: Passenger;
   onClose: () => void;
@@ -29,7 +26,7 @@ function useCabinMates({ id, voyageId, cabin }: Passenger): ManifestEntry[] {
   const entries = useLiveQuery(["cabinMates", voyageId, cabin], (connection) =>
     cabin === null ? Promise.resolve([]) : listCabinEntries(connection, voyageId, cabin)
   );
-  return entries?.filter(({ passengerId }) => passengerId !== id).slice(0, MAX_CABIN_MATE_COUNT) ?? [];
+  return entries?.filter(({ passengerId }) => passengerId !== id) ?? [];
 }
 
 export function CheckedInSheet({ passenger, onClose }: Props): ReactNode {

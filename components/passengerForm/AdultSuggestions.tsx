@@ -9,14 +9,24 @@ import type { Voyage } from "@/domain/schemas/voyage";
 import { formatFullName } from "@/formatting/passengers";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 
+interface Props {
+  voyage: Voyage;
+  /** The edited passenger, whose stored `birthDate` can still be that of an adult. */
+  excludedPassengerId?: string;
+}
+
 /** Lists the adults in the cabin that the form names, as values for `accompanyingAdult`. */
-export function AdultSuggestions({ voyage }: { voyage: Voyage }): ReactNode {
+export function AdultSuggestions({ voyage, excludedPassengerId }: Props): ReactNode {
   const { control, setValue } = useFormContext<PassengerFormValues>();
   const [cabin, adultName] = useWatch({ control, name: ["cabin", "accompanyingAdult"] });
   const cabinEntries = useLiveQuery(["cabinEntries", voyage.id, cabin], (connection) =>
     listCabinEntries(connection, voyage.id, cabin.trim())
   );
-  const adults = cabinEntries?.filter(({ birthDate }) => birthDate && !isMinor(birthDate, voyage)) ?? [];
+  const adults =
+    cabinEntries?.filter(
+      ({ passengerId, birthDate }) =>
+        passengerId !== excludedPassengerId && birthDate && !isMinor(birthDate, voyage)
+    ) ?? [];
 
   if (adults.length === 0) {
     return null;

@@ -14,7 +14,12 @@ import type { PassengerFormValues } from "@/domain/schemas/passengerForm";
 import { typedDateSchema } from "@/domain/schemas/typedDate";
 import type { Voyage } from "@/domain/schemas/voyage";
 
-export function BookingFields({ focusedField, voyage }: SectionProps & { voyage: Voyage }): ReactNode {
+interface Props extends SectionProps {
+  voyage: Voyage;
+  passengerId?: string;
+}
+
+export function BookingFields({ focusedField, voyage, passengerId }: Props): ReactNode {
   const { getFieldProps, getTextFieldProps } = useFieldProps(focusedField);
   const { defaultValues } = useFormState<PassengerFormValues>();
   const birthDateText = useWatch<PassengerFormValues>({ name: "birthDate" });
@@ -43,7 +48,7 @@ export function BookingFields({ focusedField, voyage }: SectionProps & { voyage:
           autoCapitalize="words"
         />
       ) : null}
-      {needsAdult ? <AdultSuggestions voyage={voyage} /> : null}
+      {needsAdult ? <AdultSuggestions voyage={voyage} excludedPassengerId={passengerId} /> : null}
       <TextField {...getFieldProps("notes")} placeholder="Anything the crew should know" multiline />
     </Section>
   );

@@ -30,6 +30,7 @@ export function EditPassengerForm({ initialDetails, focusedField }: Props): Reac
       title="Edit passenger"
       subtitle={formatFullName(passenger)}
       voyage={voyage}
+      passengerId={passenger.id}
       initialFields={passenger}
       focusedField={focusedField ?? (isBookingCodeRejected ? "bookingCode" : undefined)}
       isBookingCodeRejected={isBookingCodeRejected}

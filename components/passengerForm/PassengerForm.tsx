@@ -27,6 +27,8 @@ interface Props<Result> extends SectionProps {
   title: string;
   subtitle: string;
   voyage: Voyage;
+  /** Absent for a new passenger. */
+  passengerId?: string;
   /** Must not change while the form is open. */
   initialFields: PassengerSubmission;
   /** The server has rejected the initial booking code as taken. */
@@ -42,6 +44,7 @@ export function PassengerForm<Result>({
   title,
   subtitle,
   voyage,
+  passengerId,
   initialFields,
   focusedField,
   isBookingCodeRejected = false,
@@ -102,7 +105,7 @@ export function PassengerForm<Result>({
           {banner}
           <IdentityFields focusedField={focusedField} today={today} />
           <DocumentFields focusedField={focusedField} />
-          <BookingFields focusedField={focusedField} voyage={voyage} />
+          <BookingFields focusedField={focusedField} voyage={voyage} passengerId={passengerId} />
         </FormScrollView>
       </FormProvider>
     </Screen>

@@ -18,6 +18,8 @@ const ENTRY_COLUMNS = [
   "override",
 ] as const;
 
+const MAX_CABIN_PASSENGER_COUNT = 16;
+
 const CONDITION_EXPRESSIONS: Record<ManifestCondition, Expression<SqlBool>> = {
   missingData: sql`missingFieldsJson != '[]'`,
   signatureMissing: sql`NOT isSigned`,
@@ -104,12 +106,21 @@ export async function countManifestEntries(
   return entryCount;
 }
 
-export function listCabinEntries(
+/** Returns no entries for a placeholder such as "TBA", which more passengers share than a cabin can hold. */
+export async function listCabinEntries(
   connection: Connection,
   voyageId: string,
   cabin: string
 ): Promise<ManifestEntry[]> {
-  return readManifestEntries(selectVoyageEntries(connection, voyageId).where("cabin", "=", cabin));
+  // The cabin index covers this subquery. A query for the other columns would scan the whole voyage.
+  const passengerIds = selectVoyageEntries(connection, voyageId)
+    .where("cabin", "=", cabin)
+    .select("passengerId")
+    .limit(MAX_CABIN_PASSENGER_COUNT + 1);
+  const entries = await readManifestEntries(
+    connection.selectFrom("manifestEntries").where("passengerId", "in", passengerIds)
+  );
+  return entries.length > MAX_CABIN_PASSENGER_COUNT ? [] : entries;
 }
 
 export function getManifestCounts(connection: Connection, voyageId: string): Promise<ManifestCounts> {

@@ -264,6 +264,16 @@ describe("edit passenger form", () => {
 
     expect(screen.getByLabelText("Accompanying adult")).toHaveDisplayValue("Eva Berg");
   });
+
+  it("does not suggest the passenger whose birthDate is being corrected to a minor's", async () => {
+    const { services } = await openEditForm({ givenNames: "Tuva", birthDate: "1915-01-20", cabin: "8042" });
+    await act(() => addLocalPassenger(services, VOYAGE_ID, { givenNames: "Eva", cabin: "8042" }));
+
+    await typeText("Date of birth", "20 Jan 2015");
+
+    await screen.findByRole("radio", { name: /^Eva/ });
+    expect(screen.queryByRole("radio", { name: /^Tuva/ })).toBeNull();
+  });
 });
 
 describe("edit passenger form after the server rejected the booking code", () => {

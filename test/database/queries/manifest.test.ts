@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { range } from "es-toolkit";
 import { deletePassenger, editPassenger } from "@/commands/passengerCommands";
 import { saveDocumentCheck } from "@/commands/saveDocumentCheck";
 import { editVoyage } from "@/commands/voyageCommands";
@@ -143,6 +144,18 @@ it("lists a cabin's passengers regardless of letter case", async () => {
   const entries = await runQuery(listCabinEntries, voyageId, "7A");
 
   expect(entries.map(({ surname }) => surname)).toEqual(["Åkesson", "Müller"]);
+});
+
+it.each([
+  [16, 16],
+  [0, 17],
+])("lists %i passengers for a cabin that %i share", async (expectedCount, passengerCount) => {
+  const voyage = await addDownloadedVoyage(device.services, { id: randomUUID() });
+  for (const index of range(passengerCount)) {
+    await addLocalPassenger(device.services, voyage.id, { bookingCode: `NF-${index}`, cabin: "TBA" });
+  }
+
+  expect(await runQuery(listCabinEntries, voyage.id, "TBA")).toHaveLength(expectedCount);
 });
 
 describe("after a change", () => {
