@@ -1,7 +1,7 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FIXED_COLORS } from "@/constants/colors";
@@ -15,6 +15,7 @@ const CLOSE_DRAG_DISTANCE = 80;
 interface Props {
   /** Called for a tap outside the sheet, a downward drag and Android's back action. */
   onClose: () => void;
+  /** A text field must come last, because the end of the content stays in view above the keyboard. */
   children: ReactNode;
   /** The buttons below the scrolling content. */
   footer?: ReactNode;
@@ -27,6 +28,7 @@ interface Props {
 export function Sheet({ onClose, children, footer }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const offsetY = useSharedValue(useWindowDimensions().height);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
@@ -43,10 +45,21 @@ export function Sheet({ onClose, children, footer }: Props): ReactNode {
       }
     });
 
+  // iOS does not scroll to a focused multiline field when the keyboard shrinks its scroll view.
+  function scrollToTextField(): void {
+    if (KeyboardController.isVisible()) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.layout}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.layout}
+        >
           <Pressable
             role="button"
             aria-label="Dismiss"
@@ -67,6 +80,9 @@ export function Sheet({ onClose, children, footer }: Props): ReactNode {
               </View>
             </GestureDetector>
             <ScrollView
+              ref={scrollViewRef}
+              onLayout={scrollToTextField}
+              onContentSizeChange={scrollToTextField}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}

@@ -76,7 +76,10 @@ export function ActionSheet({ initialDetails, initialPage, onClose }: Props): Re
       },
     }
   );
-  const submitForm = form.handleSubmit(({ reason }) => saveCommand.run(reason));
+  const submitForm = form.handleSubmit(
+    ({ reason }) => saveCommand.run(reason),
+    () => haptics.playFeedback("error")
+  );
 
   async function requestClose(): Promise<void> {
     if (form.getValues("reason").trim() === "" || (await confirmDiscard())) {
