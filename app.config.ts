@@ -28,6 +28,7 @@ const config: ExpoConfig = {
       "android.permission.ACCESS_WIFI_STATE",
       "android.permission.DOWNLOAD_WITHOUT_NOTIFICATION",
       "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WAKE_LOCK",

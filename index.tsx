@@ -15,6 +15,7 @@ import { network } from "@/adapters/network";
 import { nfcReader } from "@/adapters/nfcReader";
 import { pdfTools } from "@/adapters/pdfTools";
 import { random } from "@/adapters/random";
+import { ScreenCaptureGuard } from "@/adapters/ScreenCaptureGuard";
 import { SignaturePad } from "@/adapters/SignaturePad";
 import { secureStore } from "@/adapters/secureStore";
 import { systemAppearance } from "@/adapters/systemAppearance";
@@ -40,6 +41,7 @@ const adapters: Adapters = {
   systemAppearance,
   temporaryFiles,
   DatePicker,
+  ScreenCaptureGuard,
   SignaturePad,
 };
 const dependencies = { adapters, services: createServices(adapters) };

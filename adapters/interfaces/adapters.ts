@@ -43,5 +43,7 @@ export interface Adapters extends CoreAdapters {
   pdfTools: PdfTools;
   systemAppearance: SystemAppearance;
   DatePicker: ComponentType<DatePickerProps>;
+  /** While it is mounted, the system stores no screenshot, recording or app switcher preview of the app. */
+  ScreenCaptureGuard: ComponentType;
   SignaturePad: ComponentType<SignaturePadProps>;
 }

@@ -11,6 +11,7 @@ import type { PassportComparison } from "@/domain/documents/comparePassport";
 import { formatFieldList } from "@/formatting/fieldLists";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useChipPhoto } from "@/hooks/useChipPhoto";
+import { useAdapters } from "@/hooks/useServices";
 
 const APPEARANCES = {
   match: { title: "Verified", titleVariant: "largeTitle", icon: "shield-checkmark", fill: "green" },
@@ -44,6 +45,7 @@ function describeResult({ result, mismatchFields }: PassportComparison, hasPhoto
 }
 
 export function ResultCard({ comparison, faceImage }: Props): ReactNode {
+  const { ScreenCaptureGuard } = useAdapters();
   const { fontScale } = useWindowDimensions();
   const { title, titleVariant, icon, fill } = APPEARANCES[comparison.result];
   const color = FILLS[fill].content;
@@ -53,6 +55,7 @@ export function ResultCard({ comparison, faceImage }: Props): ReactNode {
 
   return (
     <HeroCard fill={fill} contentStyle={styles.card}>
+      <ScreenCaptureGuard />
       <ChipPhoto photo={photo} />
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Icon name={icon} size={RESULT_ICON_SIZE} color={color} />

@@ -33,5 +33,6 @@ export const simulatedAdapters: Adapters = {
   systemAppearance: { setAppearance: noop },
   temporaryFiles: { deleteAll: noop },
   DatePicker: SimulatedDatePicker,
+  ScreenCaptureGuard: () => null,
   SignaturePad: SimulatedSignaturePad,
 };

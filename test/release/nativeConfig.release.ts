@@ -65,6 +65,8 @@ describe("Android configuration", () => {
     expect(permissions.sort()).toEqual([
       "android.permission.ACCESS_NETWORK_STATE",
       "android.permission.CAMERA",
+      // expo-screen-capture fails to load on Android 14 without it.
+      "android.permission.DETECT_SCREEN_CAPTURE",
       "android.permission.INTERNET",
       "android.permission.NFC",
       "android.permission.VIBRATE",

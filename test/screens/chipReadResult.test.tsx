@@ -190,6 +190,12 @@ describe("chip photo", () => {
     ]);
   });
 
+  it("is guarded against screen capture", async () => {
+    await openChipRead({ results: [buildChipData()] });
+
+    expect(await screen.findByTestId("screen-capture-guard")).toBeOnTheScreen();
+  });
+
   it("reaches the database only as its hash", async () => {
     const { services } = await openChipRead({ results: [DATA_WITH_PHOTO] });
     await findPhoto();

@@ -5,7 +5,11 @@ import { FakeCamera } from "@/test/support/screens/FakeCamera";
 import { FakeFilePicker } from "@/test/support/screens/FakeFilePicker";
 import { FakeNfcReader } from "@/test/support/screens/FakeNfcReader";
 import { FakePdfTools } from "@/test/support/screens/FakePdfTools";
-import { FakeDatePicker, FakeSignaturePad } from "@/test/support/screens/fakeControls";
+import {
+  FakeDatePicker,
+  FakeScreenCaptureGuard,
+  FakeSignaturePad,
+} from "@/test/support/screens/fakeControls";
 
 /** Maps "METHOD /path" to a response. Any other request fails as if the device were offline. */
 export type FakeResponses = Record<string, { status: number; data: unknown }>;
@@ -36,6 +40,7 @@ export function createFakeAdapters(responses: FakeResponses): FakeAdapters {
     pdfTools: new FakePdfTools(),
     systemAppearance: { setAppearance: jest.fn() },
     DatePicker: FakeDatePicker,
+    ScreenCaptureGuard: FakeScreenCaptureGuard,
     SignaturePad: FakeSignaturePad,
   };
 }

@@ -12,3 +12,7 @@ export function FakeSignaturePad({ ref }: SignaturePadProps): ReactNode {
 export function FakeDatePicker({ title }: DatePickerProps): ReactNode {
   return <View testID="date-picker" aria-label={`${title} picker`} />;
 }
+
+export function FakeScreenCaptureGuard(): ReactNode {
+  return <View testID="screen-capture-guard" />;
+}
