@@ -1,5 +1,5 @@
 import { type Browser, test as baseTest, expect } from "@playwright/test";
-import express from "express";
+import express, { type RequestHandler } from "express";
 import { SIMULATION_ITEM } from "@/dev/simulation";
 import { TEST_LOGINS } from "@/dev/testLogins";
 import type { Role } from "@/domain/schemas/staffUser";
@@ -19,6 +19,8 @@ interface Fixtures {
   /** Set it with `test.use({ apiOptions })`. */
   apiOptions: TestApiOptions;
   api: TestApi;
+  /** Answers the app's requests under `API_PATH`. */
+  apiHandler: RequestHandler;
   appUrl: string;
   /** Launches a new device. With a `role`, it signs in and waits for the first sync. */
   launchDevice: (role?: Role) => Promise<Device>;
@@ -47,9 +49,11 @@ export const test = baseTest.extend<Fixtures>({
     await api.close();
   },
 
-  appUrl: async ({ api }, provide) => {
+  apiHandler: ({ api }, provide) => provide(api.app),
+
+  appUrl: async ({ apiHandler }, provide) => {
     const app = express()
-      .use(API_PATH, api.app)
+      .use(API_PATH, apiHandler)
       .use(express.static(WEB_EXPORT_DIRECTORY))
       .use((_request, response) => response.sendFile("index.html", { root: WEB_EXPORT_DIRECTORY }));
     const server = await startHttpServer(app, { host: "127.0.0.1", port: 0 });
