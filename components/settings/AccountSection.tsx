@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Group } from "@/components/Group";
 import { Icon } from "@/components/Icon";
@@ -8,6 +10,7 @@ import { ListRow } from "@/components/ListRow";
 import { Pill } from "@/components/Pill";
 import { getUserFill } from "@/components/staff/roles";
 import { ROLE_LABELS } from "@/constants/labels";
+import { SPACING } from "@/constants/layout";
 import { formatTimestamp } from "@/formatting/dates";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { usePermission, useSession } from "@/hooks/useSession";
@@ -19,10 +22,14 @@ export function AccountSection(): ReactNode {
   return (
     <Group>
       <ListRow
-        leading={<Avatar name={user.displayName} fill={getUserFill(user)} />}
-        title={user.displayName}
+        leading={<Avatar name={user.displayName} fill={getUserFill(user)} size={40} />}
+        title={
+          <View style={styles.title}>
+            <AppText font="semibold">{user.displayName}</AppText>
+            <Pill label={ROLE_LABELS[user.role]} />
+          </View>
+        }
         subtitle={`Offline access until ${formatTimestamp(offlineAccessEndsAtMs, currentTime)}`}
-        trailing={<Pill label={ROLE_LABELS[user.role]} />}
       />
       <ListRow
         leading={<IconTile icon="key" fill="indigo" />}
@@ -42,3 +49,14 @@ export function AccountSection(): ReactNode {
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xxs,
+  },
+});

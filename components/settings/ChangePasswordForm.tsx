@@ -55,7 +55,7 @@ export function ChangePasswordForm(): ReactNode {
         <Banner
           icon="phone-portrait"
           title="You stay signed in here."
-          message="Your other phones are signed out."
+          message="Your other phones will be signed out."
         />
       )}
       <PasswordField

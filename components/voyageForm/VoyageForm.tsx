@@ -70,7 +70,7 @@ export function VoyageForm<Result>({
         <TextField
           name="rulesText"
           label={VOYAGE_FIELD_LABELS.rulesText}
-          hint="Every passenger reads and signs this text before boarding."
+          hint="Every passenger signs this text before boarding."
           placeholder="Type or paste the rules"
           multiline
           scrollEnabled={false}

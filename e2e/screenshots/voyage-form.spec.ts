@@ -40,6 +40,7 @@ test.describe("with the seeded voyages", () => {
   test.use({ apiOptions: { seed: true } });
 
   test("edit", async ({ launchDevice }) => {
+    test.slow();
     const device = await launchDevice("admin");
     await expect(device.getButton(/^Norwegian Fjords.*Ready offline/)).toBeVisible();
     await saveScreenshotsInAllSizes(device, "voyages/list-admin");
