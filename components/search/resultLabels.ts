@@ -5,7 +5,7 @@ import { type IdentifyingField, listMatchedFields } from "@/domain/search/termMa
 import { needsReview } from "@/domain/status/calculateStatus";
 import { formatDate } from "@/formatting/dates";
 
-interface ResultDetail {
+export interface ResultDetail {
   field: IdentifyingField;
   text: string;
   isMatched: boolean;
