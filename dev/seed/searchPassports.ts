@@ -5,8 +5,8 @@ import { buildFeaturedPassports } from "@/dev/seed/buildFeaturedPassports";
 import { BOARDING_VOYAGE_NAME, buildVoyagePlans } from "@/dev/seed/buildVoyagePlans";
 import type { Passport } from "@/dev/seed/types";
 import type { IsoDate } from "@/domain/dates";
-import { buildSearchText } from "@/domain/search/buildSearchText";
 import { parseSearchQuery } from "@/domain/search/parseSearchQuery";
+import { matchesAllTerms } from "@/domain/search/termMatching";
 import type { VoyageStorage } from "@/server/storage/types";
 
 const MAX_RESULT_COUNT = 20;
@@ -37,13 +37,7 @@ const listPassportEntries = memoize((seedDate: IsoDate): PassportEntry[] => [
 ]);
 
 function matchesTerms({ passport, bookingCode }: PassportEntry, terms: string[][]): boolean {
-  const searchText = buildSearchText({
-    ...passport,
-    bookingCode: bookingCode ?? "",
-    cabin: null,
-    notes: null,
-  });
-  return terms.every((alternatives) => alternatives.some((alternative) => searchText.includes(alternative)));
+  return matchesAllTerms({ ...passport, bookingCode: bookingCode ?? "" }, terms);
 }
 
 function toSeededPassport({ passport, description, voyageName, bookingCode }: PassportEntry): SeededPassport {
