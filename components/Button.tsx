@@ -13,6 +13,8 @@ type ButtonVariant = keyof typeof VARIANT_FILLS | "secondary";
 
 interface Props {
   label: string;
+  /** Replaces `label` for screen readers. It must contain `label`, so that voice control finds the button. */
+  accessibleName?: string;
   onPress: () => void;
   icon?: IconName;
   variant?: ButtonVariant;
@@ -34,6 +36,7 @@ function getFill(variant: ButtonVariant, isDisabled: boolean, colors: ThemeColor
 
 export function Button({
   label,
+  accessibleName,
   onPress,
   icon,
   variant = "primary",
@@ -48,7 +51,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={accessibleName ?? label}
       aria-busy={isBusy}
       accessibilityHint={disabledReason ?? undefined}
       disabled={isDisabled || isBusy}

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from "@/components/Button";
 import { usePermission } from "@/hooks/useSession";
 
 const SECONDARY_BUTTONS = {
-  "passengers/new": { label: "Add", icon: "person-add-outline" },
+  "passengers/new": { label: "Add", accessibleName: "Add passenger", icon: "person-add-outline" },
   report: { label: "Report", icon: "document-text-outline" },
   import: { label: "Import", icon: "download-outline" },
 } as const;
