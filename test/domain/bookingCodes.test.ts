@@ -20,4 +20,13 @@ describe("appendBookingCodeSuffix", () => {
 
     expect(appendBookingCodeSuffix(bookingCode, 12)).toBe(`${bookingCode.slice(3)}-12`);
   });
+
+  it.each([
+    [60, "🚢-1"],
+    [61, "-1"],
+  ])("does not cut a surrogate pair at index %i", (index, expectedEnd) => {
+    const prefix = "A".repeat(index);
+
+    expect(appendBookingCodeSuffix(`${prefix}🚢A`, 1)).toBe(prefix + expectedEnd);
+  });
 });
