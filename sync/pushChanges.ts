@@ -6,12 +6,12 @@ import {
   markAccepted,
   markRejected,
 } from "@/database/changeQueue";
-import { removeSupersededValues } from "@/database/removeSupersededValues";
+import { removeSupersededValues, removeValuesBeforePush } from "@/database/removeSupersededValues";
 import { replayQueuedChanges } from "@/database/replayQueuedChanges";
 import { saveServerVoyage } from "@/database/savePulledRecords";
 import type { Connection } from "@/database/schema";
 import { MAX_PUSH_CHANGE_COUNT, type PushResult, pushResponseSchema } from "@/domain/schemas/api";
-import type { PendingChange } from "@/domain/schemas/pendingChange";
+import { getPassengerAction, type PendingChange } from "@/domain/schemas/pendingChange";
 import { isInternalServerError, isPermanentApiError } from "@/sync/errors";
 import type { SyncContext } from "@/sync/types";
 
@@ -42,7 +42,14 @@ async function readBatch(connection: Connection, skippedIds: string[]): Promise<
   return batch;
 }
 
-/** A permanent rejection of the whole request counts as a rejection of each change in it. */
+function containsUndo(batch: PendingChange[]): boolean {
+  return batch.some((change) => getPassengerAction(change) === "undoCheckIn");
+}
+
+/**
+ * A permanent rejection of the whole request counts as a rejection of each change in it, unless one is an undo.
+ * A later check-in would overtake a rejected undo, and a delayed copy of the undo could then revert it.
+ */
 async function sendBatch(
   { api, database, signal }: SyncContext,
   batch: PendingChange[]
@@ -51,13 +58,14 @@ async function sendBatch(
   const responseSchema = pushResponseSchema.refine((results) =>
     changeIds.every((id, index) => results[index]?.id === id)
   );
+  await removeValuesBeforePush(database, changeIds);
   try {
     return await api.sendRequest(
       { method: "POST", url: "/sync/push", data: batch, timeout: PUSH_TIMEOUT_MS, signal },
       responseSchema
     );
   } catch (error) {
-    if (isPermanentApiError(error)) {
+    if (isPermanentApiError(error) && !containsUndo(batch)) {
       return changeIds.map((id) => ({ id, outcome: "rejected", reason: error }));
     }
     await database.write((connection) => incrementAttempts(connection, changeIds));

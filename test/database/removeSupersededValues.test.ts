@@ -1,10 +1,10 @@
 import { overrideStatus, undoCheckIn } from "@/commands/passengerCommands";
-import { retryChange } from "@/commands/rejectedChangeCommands";
+import { discardChange, retryChange } from "@/commands/rejectedChangeCommands";
 import { saveSignature } from "@/commands/saveSignature";
 import { editVoyage } from "@/commands/voyageCommands";
 import { buildStrokes } from "@/test/support/builders";
 import type { TestDevice } from "@/test/support/device/createTestDevice";
-import { dropResponse, FEED_ROUTE, PUSH_ROUTE } from "@/test/support/device/interceptors";
+import { ANY_ROUTE, dropResponse, FEED_ROUTE, PUSH_ROUTE } from "@/test/support/device/interceptors";
 import { setUpSyncFixture } from "@/test/support/device/setUpSyncFixture";
 
 const fixture = setUpSyncFixture();
@@ -35,6 +35,17 @@ describe("a rejected undo before an applied check-in", () => {
   ])("cannot revert the check-in that only %s confirmed", async (_description, failingRoute) => {
     device.transport.interceptNextRequest(failingRoute, dropResponse);
     await device.synchronize();
+
+    await retryChange(device.services, undoId);
+    await device.synchronize();
+
+    expect((await fixture.api.getPassenger(fixture.passengerId)).checkedIn).toBe(true);
+  });
+
+  it("cannot revert the check-in that nothing confirmed", async () => {
+    const restoreNetwork = device.transport.interceptRequests(ANY_ROUTE, dropResponse);
+    await device.synchronize();
+    restoreNetwork();
 
     await retryChange(device.services, undoId);
     await device.synchronize();
@@ -78,6 +89,17 @@ it("keeps a rejected check-in after an applied edit", async () => {
   await device.synchronize();
 
   expect(await device.listQueuedChanges()).toMatchObject([{ change: { payload: { action: "checkIn" } } }]);
+});
+
+it("keeps a rejected check-in whose undo is discarded", async () => {
+  await device.checkInPassenger(fixture.passengerId);
+  await fixture.rejectQueuedChanges(device);
+  await undoCheckIn(device.services, await getDetails(), "Left the ship");
+  await fixture.rejectQueuedChanges(device);
+
+  await discardChange(device.services, (await device.listQueuedChanges()).at(-1).change.id);
+
+  expect((await getDetails()).passenger.checkedIn).toBe(true);
 });
 
 it("keeps a rejected check-in after the check-in of another passenger", async () => {
