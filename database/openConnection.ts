@@ -31,9 +31,13 @@ async function getEncryptionKey({ databaseFile, random, secureStore }: DatabaseA
 
 /** Opens the encrypted database and applies the pending migrations. */
 export async function openConnection(adapters: DatabaseAdapters): Promise<Connection> {
-  const sqlite = await adapters.databaseFile.open(await getEncryptionKey(adapters));
-  await sqlite.execute("PRAGMA foreign_keys = ON", []);
-  const connection = new Kysely<DatabaseSchema>({ dialect: createSqliteDialect(sqlite) });
+  const encryptionKey = await getEncryptionKey(adapters);
+  const dialect = createSqliteDialect(async () => {
+    const sqlite = await adapters.databaseFile.open(encryptionKey);
+    await sqlite.execute("PRAGMA foreign_keys = ON", []);
+    return sqlite;
+  });
+  const connection = new Kysely<DatabaseSchema>({ dialect });
 
   const migrator = new Migrator({
     db: connection,

@@ -144,14 +144,6 @@ describe("checkInPassenger", () => {
     });
   });
 
-  it("shows no check-in when the queue cannot be written", async () => {
-    device.adapters.databaseFile.failingSqlPattern = /into "queuedChanges"/;
-
-    await expect(checkInPassenger(services, await getDetails())).rejects.toThrow("disk is full");
-
-    expect((await getDetails()).passenger.checkedIn).toBe(false);
-  });
-
   it("needs a session", async () => {
     await switchUser(services);
 

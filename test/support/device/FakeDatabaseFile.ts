@@ -1,3 +1,4 @@
+import { attempt } from "es-toolkit";
 import initSqlJs, { type Database } from "sql.js";
 import type { DatabaseFile, SqliteConnection, SqliteValue } from "@/adapters/interfaces/storage";
 
@@ -36,7 +37,11 @@ export class FakeDatabaseFile implements DatabaseFile {
         this.failingSqlPattern?.test(sql)
           ? Promise.reject(new Error("database or disk is full"))
           : Promise.resolve(executeStatement(database, sql, parameters)),
-      close: () => Promise.resolve(),
+      close() {
+        // Closing a connection discards its transaction. The statement fails if there is none.
+        attempt(() => database.run("ROLLBACK"));
+        return Promise.resolve();
+      },
     };
   }
 
