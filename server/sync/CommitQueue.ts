@@ -1,6 +1,13 @@
+import { withTimeout } from "es-toolkit";
 import type { PushResult } from "@/domain/schemas/api";
 import type { VoyageStorage } from "@/server/storage/types";
 import { type ChangeSubmission, commitChanges } from "@/server/sync/commitChanges";
+
+/**
+ * A database connection that is lost without a reset never answers, and would block its voyage's queue.
+ * A transaction that commits after the timeout is harmless, because the device's retry is then a replay.
+ */
+const COMMIT_TIMEOUT_MS = 30_000;
 
 interface QueuedBatch {
   submissions: ChangeSubmission[];
@@ -49,7 +56,7 @@ export class CommitQueue {
   private async commitGroup(batches: QueuedBatch[]): Promise<void> {
     const allSubmissions = batches.flatMap(({ submissions }) => submissions);
     try {
-      const results = await commitChanges(this.storage, allSubmissions);
+      const results = await withTimeout(() => commitChanges(this.storage, allSubmissions), COMMIT_TIMEOUT_MS);
       for (const { submissions, resolve } of batches) {
         resolve(results.splice(0, submissions.length));
       }

@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import { createMemoryStorage } from "@/dev/api/createMemoryStorage";
 import { TEST_USERS } from "@/dev/seed/seedTestUsers";
 import { CommitQueue } from "@/server/sync/CommitQueue";
@@ -18,6 +19,8 @@ async function setUpQueue() {
 
   return { createPassengers, runTransaction: jest.spyOn(storage, "runVoyageTransaction") };
 }
+
+afterEach(() => jest.useRealTimers());
 
 it("commits the batches that arrive during a transaction in one further transaction", async () => {
   const { createPassengers, runTransaction } = await setUpQueue();
@@ -41,4 +44,15 @@ it("commits the next batch after a failed transaction", async () => {
   const results = await Promise.allSettled([["A"], ["B"]].map(createPassengers));
 
   expect(results).toMatchObject([{ reason: new Error("Connection lost") }, { value: ["B"] }]);
+});
+
+it("commits the next batch after a transaction that never ends", async () => {
+  const { createPassengers, runTransaction } = await setUpQueue();
+  runTransaction.mockReturnValueOnce(new Promise(noop));
+  jest.useFakeTimers();
+
+  const results = Promise.allSettled([["A"], ["B"]].map(createPassengers));
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  expect(await results).toMatchObject([{ status: "rejected" }, { value: ["B"] }]);
 });
