@@ -1,10 +1,10 @@
 import { retry } from "es-toolkit";
 import { sql } from "kysely";
 import { DatabaseError } from "pg";
-import type { AuditEntry } from "@/domain/schemas/auditEntry";
+import { createFeedReader } from "@/server/storage/createFeedReader";
 import type { Database } from "@/server/storage/databaseSchema";
 import { findRecords } from "@/server/storage/findRecords";
-import { selectChildRecords, selectPassengerAggregates } from "@/server/storage/passengerQueries";
+import { selectPassengerAggregates } from "@/server/storage/passengerQueries";
 import type { VoyageStorage, VoyageTransaction } from "@/server/storage/types";
 import { writeRecords } from "@/server/storage/writeRecords";
 
@@ -61,14 +61,7 @@ export function createVoyageStorage(database: Database): VoyageStorage {
       return row?.record ?? null;
     },
 
-    listChangedPassengers: (voyageId, since, limit) =>
-      selectPassengerAggregates(database)
-        .select(selectChildRecords<AuditEntry>("audit_entries").as("auditEntries"))
-        .where("voyage_id", "=", voyageId)
-        .where("updated_at", ">", since)
-        .orderBy("updated_at")
-        .limit(limit)
-        .execute(),
+    listChangedPassengers: createFeedReader(database),
 
     runVoyageTransaction: (voyageId, operation) =>
       retry(() => runLockedTransaction(database, voyageId, operation), {
