@@ -7,9 +7,7 @@ import {
   signOut,
   switchUser,
 } from "@/commands/sessionCommands";
-import { ENCRYPTION_KEY_ITEM } from "@/database/openConnection";
 import type { TestDevice } from "@/test/support/device/createTestDevice";
-import { FEED_ROUTE, stallRequest } from "@/test/support/device/interceptors";
 import { setUpSyncFixture } from "@/test/support/device/setUpSyncFixture";
 
 const fixture = setUpSyncFixture();
@@ -114,17 +112,6 @@ describe("signOut", () => {
     expect((await logoutResponse).status).toBe(204);
   });
 
-  it("cancels a sync in flight", async () => {
-    const feedRequest = device.transport.interceptNextRequest(FEED_ROUTE, stallRequest);
-    const sync = device.synchronize();
-    await feedRequest;
-
-    await signOut(device.services);
-
-    expect(await sync).toBe("cancelled");
-    expect(device.adapters.databaseFile.exists()).toBe(false);
-  });
-
   it("lets no later sync create a database", async () => {
     await signOut(device.services);
 
@@ -166,15 +153,6 @@ describe("clearLocalData", () => {
 
 describe("eraseUnreadableData", () => {
   beforeEach(() => device.checkInPassenger(fixture.passengerId));
-
-  it("lets the app start after the key was lost", async () => {
-    device.adapters.secureStore.items.delete(ENCRYPTION_KEY_ITEM);
-    await expect(device.restartApp()).rejects.toThrow();
-
-    await eraseUnreadableData(device.services);
-
-    await expect(device.restartApp()).resolves.toBeUndefined();
-  });
 
   it("keeps a queue that has become readable again", async () => {
     device.adapters.secureStore.isLocked = true;

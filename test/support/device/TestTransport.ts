@@ -36,6 +36,8 @@ interface InterceptorEntry {
 export class TestTransport implements HttpTransport {
   baseUrl: string;
   isOffline = false;
+  /** Shortens the timeout of each request, so that a test need not wait for the real one. */
+  maxTimeoutMs = Number.POSITIVE_INFINITY;
   /** Includes the requests that failed or were intercepted. */
   readonly requests: TestRequest[] = [];
   private readonly entries = new Set<InterceptorEntry>();
@@ -50,7 +52,7 @@ export class TestTransport implements HttpTransport {
       const cancelRequest = (): void => reject(new CanceledError());
       const timer = setTimeout(
         () => reject(new AxiosError("Timeout", AxiosError.ECONNABORTED)),
-        config.timeout
+        Math.min(config.timeout ?? 0, this.maxTimeoutMs)
       );
       config.signal?.addEventListener?.("abort", cancelRequest);
       this.handleRequest(config)

@@ -1,5 +1,6 @@
 // Route patterns and common faults for TestTransport.
 import { noop } from "es-toolkit";
+import { passengerPageSchema } from "@/domain/schemas/api";
 import type { Interceptor } from "@/test/support/device/TestTransport";
 
 export const ANY_ROUTE = /./;
@@ -30,3 +31,24 @@ export function respondWithApiError(status: number, code = "simulatedError"): In
 export function respondWithCaptivePortal(status: number): Interceptor {
   return () => ({ status, data: "<html><body>Accept the terms to use this network</body></html>" });
 }
+
+/** Answers as a server with a page size of 1 would. */
+export const truncatePage: Interceptor = async (_request, forwardRequest) => {
+  const response = await forwardRequest();
+  const page = passengerPageSchema.safeParse(response.data).data;
+  const [passenger, nextPassenger] = page?.passengers ?? [];
+  if (!(page && passenger && nextPassenger)) {
+    return response;
+  }
+  const isInPage = ({ passengerId }: { passengerId: string }): boolean => passengerId === passenger.id;
+  const data = {
+    voyage: page.voyage,
+    passengers: [passenger],
+    documentChecks: page.documentChecks.filter(isInPage),
+    signatures: page.signatures.filter(isInPage),
+    auditEntries: page.auditEntries.filter(isInPage),
+    nextCursor: passenger.updatedAt,
+    hasMore: true,
+  };
+  return { ...response, data };
+};
