@@ -11,15 +11,14 @@ const DENIED_EXPLANATION: Explanation = {
   icon: "videocam-off",
   fill: "slate",
   title: "Camera access is off",
-  message:
-    "Pierside needs it to read QR codes and passports. Turn it on in Settings, or search the manifest by name.",
+  message: "Turn it on to scan QR codes and passports. Manifest search still works.",
 };
 
 const EXPLANATIONS: Record<CameraUnavailableReason, Explanation> = {
   undetermined: {
     icon: "camera",
     title: "Scan with the camera",
-    message: "Pierside reads QR codes and passports on this phone. No photo is kept or sent anywhere.",
+    message: "QR codes and passports are read on this phone. No photo is kept.",
   },
   denied: DENIED_EXPLANATION,
   blocked: DENIED_EXPLANATION,

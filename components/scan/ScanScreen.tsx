@@ -40,9 +40,8 @@ export function ScanScreen({ params, title, voyageName, initialMode, previousPas
   const passportScan = usePassportScan(params);
 
   const isBookingSheetOpen = bookingScan.isTyping || bookingScan.result !== null;
-  const isPaused =
-    isBookingSheetOpen || bookingScan.isBusy || passportScan.result !== null || passportScan.isBusy;
-  const activeMode = isPaused ? null : mode;
+  const isSheetOpen = isBookingSheetOpen || passportScan.result !== null;
+  const activeMode = isSheetOpen || bookingScan.isBusy || passportScan.isBusy ? null : mode;
   const filter = useScanFilter({
     activeMode,
     previousPassenger,
@@ -82,6 +81,7 @@ export function ScanScreen({ params, title, voyageName, initialMode, previousPas
             mode={mode}
             notice={filter.notice}
             previousPassenger={previousPassenger}
+            isSheetOpen={isSheetOpen}
             isUnmatched={bookingScan.result?.entries.length === 0 || passportScan.result !== null}
           />
         )}

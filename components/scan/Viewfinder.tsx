@@ -17,7 +17,7 @@ interface Instruction {
 }
 
 const INSTRUCTIONS: Record<ScanMode, Instruction> = {
-  qr: { title: "Fit the QR code in the frame", message: "On paper or on a screen, it is read automatically" },
+  qr: { title: "Fit the QR code in the frame", message: "It is read automatically" },
   mrz: {
     title: "Fit the photo page in the frame",
     message: "The two lines at the bottom are read automatically",
@@ -30,6 +30,7 @@ interface Props {
   notice: ScanNotice | null;
   previousPassenger?: Passenger;
   isUnmatched: boolean;
+  isSheetOpen: boolean;
 }
 
 function getInstruction({ mode, notice, previousPassenger }: Props): Instruction {
@@ -37,13 +38,13 @@ function getInstruction({ mode, notice, previousPassenger }: Props): Instruction
   if (notice === "misread") {
     return {
       title: "Passport not read – scan again",
-      message: "Tilt it away from glare and hold still. Nothing was saved.",
+      message: "Tilt it away from glare and hold still",
     };
   }
   if (notice === "previousPassenger" && previousPassenger) {
     return {
-      title: `${formatFullName(previousPassenger)} is already checked in`,
-      message: `Ready for the next passenger’s ${documentName}`,
+      title: `Ready for the next ${documentName}`,
+      message: `${formatFullName(previousPassenger)} is already checked in`,
     };
   }
   if (notice === "repeated") {
@@ -53,7 +54,7 @@ function getInstruction({ mode, notice, previousPassenger }: Props): Instruction
 }
 
 export function Viewfinder(props: Props): ReactNode {
-  const { mode, notice, isUnmatched } = props;
+  const { mode, notice, isUnmatched, isSheetOpen } = props;
   const { haptics } = useAdapters();
   const { title, message } = getInstruction(props);
   const isMisread = notice === "misread";
@@ -71,16 +72,18 @@ export function Viewfinder(props: Props): ReactNode {
       <View style={styles.topArea} />
       <FramingGuide mode={mode} hasWarning={isMisread || isUnmatched} />
       <View style={styles.bottomArea}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <View style={[styles.instruction, notice !== null && { backgroundColor: surface }]}>
-            <AppText variant="headline" isCentered style={{ color: content }}>
-              {title}
-            </AppText>
-            <AppText variant="secondary" isCentered style={{ color: content }}>
-              {message}
-            </AppText>
-          </View>
-        </ScrollView>
+        {isSheetOpen ? null : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <View style={[styles.instruction, notice !== null && { backgroundColor: surface }]}>
+              <AppText variant="headline" isCentered style={{ color: content }}>
+                {title}
+              </AppText>
+              <AppText variant="secondary" isCentered style={{ color: content }}>
+                {message}
+              </AppText>
+            </View>
+          </ScrollView>
+        )}
       </View>
     </>
   );

@@ -74,5 +74,5 @@ export function SimulatedCameraPreview({
 }
 
 const styles = StyleSheet.create({
-  document: { top: "24.5%", height: "32%", alignItems: "center", justifyContent: "center" },
+  document: { top: "25.7%", height: "32%", alignItems: "center", justifyContent: "center" },
 });

@@ -83,3 +83,12 @@ test("previous passenger in view", async ({ openScan }) => {
   await expect(device.getText(/is already checked in$/)).toBeVisible();
   await saveScreenshots(device, "scan/previous-passenger");
 });
+
+test("dev menu", async ({ openScan }) => {
+  const { device } = await openScan({ simulation: { isMenuHidden: false } });
+
+  await device.pressButton("Open the dev menu");
+
+  await expect(device.getButton("Present as QR")).toBeVisible();
+  await saveScreenshots(device, "scan/dev-menu");
+});

@@ -68,7 +68,7 @@ describe("chip read access key", () => {
     fireEvent.press(await screen.findByRole("button", { name: "Scan passport" }));
 
     expect(screen).toHaveSearchParams({ voyageId: passenger.voyageId, passengerId: passenger.id });
-    expect(screen).toHavePathname(`/voyages/${passenger.voyageId}/type-mrz`);
+    expect(screen).toHavePathname(`/voyages/${passenger.voyageId}/scan`);
   });
 });
 

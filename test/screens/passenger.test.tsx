@@ -44,7 +44,7 @@ describe("passenger screen", () => {
 
     await pressButton("Scan passport");
 
-    const expectedUrl = `/voyages/${details.voyage.id}/type-mrz?passengerId=${details.passenger.id}`;
+    const expectedUrl = `/voyages/${details.voyage.id}/scan?passengerId=${details.passenger.id}`;
     await waitFor(() => expect(screen).toHavePathnameWithParams(expectedUrl));
   });
 

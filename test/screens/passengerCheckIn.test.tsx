@@ -62,7 +62,7 @@ describe("check-in on the passenger screen", () => {
     const { details } = await openPassengerScreen({ checkedIn: true });
 
     await pressButton("Scan next passenger");
-    await waitFor(() => expect(screen).toHavePathname(`/voyages/${details.voyage.id}/type-mrz`));
+    await waitFor(() => expect(screen).toHavePathname(`/voyages/${details.voyage.id}/scan`));
     act(() => router.back());
 
     await waitFor(() => expect(screen).toHavePathname("/"));

@@ -1,6 +1,6 @@
 import type { Services } from "@/commands/createServices";
 import type { PassengerInput } from "@/commands/passengerCommands";
-import { findScanCandidates } from "@/database/queries/scanCandidates";
+import { findBookingEntries, findScanCandidates } from "@/database/queries/scanCandidates";
 import { parseMrz } from "@/domain/mrz/parseMrz";
 import type { MrzFields } from "@/domain/mrz/types";
 import nameCases from "@/test/fixtures/name-match-cases.json";
@@ -67,6 +67,21 @@ describe("findScanCandidates", () => {
     expect((await findCandidates()).entries).toHaveLength(1);
   });
 
+  it.each([
+    [
+      { surname: "Гончар", givenNames: "Юрко" },
+      { surname: "HONCHAR", givenNames: "YURKO" },
+    ],
+    [
+      { surname: "Devi", givenNames: "Sita" },
+      { surname: "SITA DEVI", givenNames: "" },
+    ],
+  ])("matches %j by name despite another initial", async (record, passport) => {
+    await addPassenger({ ...record, docNumber: null, birthDate: null });
+
+    expect((await findCandidates(passport)).entries).toHaveLength(1);
+  });
+
   it("ignores other voyages", async () => {
     const otherVoyage = await addDownloadedVoyage(services, { id: services.adapters.random.createUuid() });
     await addPassenger({}, otherVoyage.id);
@@ -94,4 +109,24 @@ describe("findScanCandidates", () => {
       expect(entries).toHaveLength(hasDifference ? 0 : 1);
     }
   );
+});
+
+describe("findBookingEntries", () => {
+  it.each([
+    ["NF-1001", "NF-1001", 1],
+    ["NF-1001", "NF-1001-2", 1],
+    ["A".repeat(64), `${"A".repeat(62)}-2`, 1],
+    ["NF-1001-1", "NF-1001-2", 0],
+    ["NF-100", "NF-1001", 0],
+    ["NF", "NF-1001", 0],
+    ["NF-%", "NF-1001", 0],
+  ])("for %s with the stored code %s returns %i entries", async (scannedCode, bookingCode, expectedCount) => {
+    await addPassenger({ bookingCode });
+
+    const entries = await services.database.read((connection) =>
+      findBookingEntries(connection, VOYAGE_ID, scannedCode)
+    );
+
+    expect(entries).toHaveLength(expectedCount);
+  });
 });
