@@ -10,7 +10,7 @@ import { DateField } from "@/components/form/DateField";
 import { TextField } from "@/components/form/TextField";
 import { HeroCard } from "@/components/HeroCard";
 import { Icon } from "@/components/Icon";
-import { openPassportScan } from "@/components/passenger/navigation";
+import { openAccessKeyScan } from "@/components/passenger/navigation";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { FILLS } from "@/constants/colors";
 import { FIELD_LABELS } from "@/constants/labels";
@@ -57,7 +57,7 @@ export function AccessKeyStep({ passenger, initialValues, onSubmit }: Props): Re
             label="Scan passport"
             variant="secondary"
             flexGrow={1}
-            onPress={() => openPassportScan(passenger)}
+            onPress={() => openAccessKeyScan(passenger)}
           />
           <Button label="Start reading" flexGrow={1} onPress={submitForm} />
         </ButtonRow>

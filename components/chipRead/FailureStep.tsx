@@ -8,7 +8,7 @@ import { Group } from "@/components/Group";
 import type { IconName } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
-import { openPassportScan } from "@/components/passenger/navigation";
+import { openAccessKeyScan } from "@/components/passenger/navigation";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { CHIP_READ_TITLES } from "@/constants/chipReadLabels";
 import type { FillName } from "@/constants/colors";
@@ -102,7 +102,7 @@ export function FailureStep({ passenger, failure, onRetry, onEditKey }: Props): 
     failure === "accessDenied" ? (
       <ButtonRow>
         <Button label="Correct details" variant="secondary" flexGrow={1} onPress={onEditKey} />
-        <Button label="Scan passport" flexGrow={1} onPress={() => openPassportScan(passenger)} />
+        <Button label="Scan passport" flexGrow={1} onPress={() => openAccessKeyScan(passenger)} />
       </ButtonRow>
     ) : (
       <ButtonRow>

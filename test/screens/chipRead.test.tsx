@@ -67,7 +67,11 @@ describe("chip read access key", () => {
 
     fireEvent.press(await screen.findByRole("button", { name: "Scan passport" }));
 
-    expect(screen).toHaveSearchParams({ voyageId: passenger.voyageId, passengerId: passenger.id });
+    expect(screen).toHaveSearchParams({
+      voyageId: passenger.voyageId,
+      passengerId: passenger.id,
+      returnTo: "chip",
+    });
     expect(screen).toHavePathname(`/voyages/${passenger.voyageId}/scan`);
   });
 });
