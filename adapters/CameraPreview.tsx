@@ -2,6 +2,7 @@ import { type BarcodeSettings, type CameraPictureOptions, CameraView } from "exp
 import { type ReactNode, useImperativeHandle, useRef } from "react";
 import { StyleSheet } from "react-native";
 import type { CameraPreviewProps } from "@/adapters/interfaces/camera";
+import { ScreenCaptureGuard } from "@/adapters/ScreenCaptureGuard";
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["qr"] };
 /** Limits the processing time, while an MRZ character stays well above the 16 pixels that OCR needs. */
@@ -23,17 +24,20 @@ export function CameraPreview({ ref, isTorchOn, onReady, onError, onQrCode }: Ca
   }));
 
   return (
-    <CameraView
-      ref={viewRef}
-      animateShutter={false}
-      enableTorch={isTorchOn}
-      pictureSize={PICTURE_SIZE}
-      barcodeScannerSettings={BARCODE_SETTINGS}
-      // The callback is always set, because removing it restarts the camera on Android.
-      onBarcodeScanned={({ data }) => onQrCode(data)}
-      onCameraReady={onReady}
-      onMountError={({ message }) => onError(new Error(message))}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <ScreenCaptureGuard />
+      <CameraView
+        ref={viewRef}
+        animateShutter={false}
+        enableTorch={isTorchOn}
+        pictureSize={PICTURE_SIZE}
+        barcodeScannerSettings={BARCODE_SETTINGS}
+        // The callback is always set, because removing it restarts the camera on Android.
+        onBarcodeScanned={({ data }) => onQrCode(data)}
+        onCameraReady={onReady}
+        onMountError={({ message }) => onError(new Error(message))}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 }
