@@ -7,7 +7,7 @@ test("a passenger whose docExpiry is before the voyage endDate is red", async ({
   const device = await launchDevice("agent");
   await device.openRow(voyage.name);
 
-  await device.pressButton("Add");
+  await device.pressButton("Add passenger");
   await device.getField("Given names").fill("Matteo");
   await device.getField("Surname").fill("Bianchi");
   await device.getField("Passport expiry").fill(`1 June ${year}`);

@@ -85,8 +85,8 @@ describe("manifest", () => {
   });
 
   it.each([
-    ["Add", "passengers/new"],
-    ["Scan", "type-mrz"],
+    ["Add passenger", "passengers/new"],
+    ["Scan", "scan"],
   ])("navigates from %s to %s", async (label, expectedPath) => {
     await renderManifest();
 
