@@ -3,11 +3,14 @@ import {
   type DocumentCheck,
   hasSameComparedValues,
 } from "@/domain/schemas/documentCheck";
+import type { PassengerFields } from "@/domain/schemas/passenger";
+
+export type DocumentValues = ComparedValues & Pick<PassengerFields, "docExpiry">;
 
 export interface DocumentEvaluation {
   /** The mismatches that no later match supersedes. */
   openMismatches: DocumentCheck[];
-  /** The matches that compared the record's current values, unless their latest check is a mismatch. */
+  /** The matches that compared the record's current values, if the latest such check confirms the record. */
   currentMatches: DocumentCheck[];
 }
 
@@ -30,10 +33,16 @@ function isSuperseded(
   return true;
 }
 
+/** A `docExpiry` that was edited to a later date than the passport's could hide an expired passport. */
+function confirmsRecord({ result, passportFields }: DocumentCheck, { docExpiry }: DocumentValues): boolean {
+  const isExpiryExtended = docExpiry && passportFields.docExpiry && docExpiry > passportFields.docExpiry;
+  return result === "match" && !isExpiryExtended;
+}
+
 /** Selects the checks that count for `currentValues`. `documentChecks` must be in the order of application. */
 export function evaluateDocumentChecks(
   documentChecks: readonly DocumentCheck[],
-  currentValues: ComparedValues
+  currentValues: DocumentValues
 ): DocumentEvaluation {
   let openMismatches: DocumentCheck[] = [];
   for (const check of documentChecks) {
@@ -46,7 +55,8 @@ export function evaluateDocumentChecks(
   const currentChecks = documentChecks.filter((check) =>
     hasSameComparedValues(check.comparedValues, currentValues)
   );
-  const currentMatches =
-    currentChecks.at(-1)?.result === "match" ? currentChecks.filter(({ result }) => result === "match") : [];
+  const latestCheck = currentChecks.at(-1);
+  const isConfirmed = latestCheck !== undefined && confirmsRecord(latestCheck, currentValues);
+  const currentMatches = isConfirmed ? currentChecks.filter(({ result }) => result === "match") : [];
   return { openMismatches, currentMatches };
 }

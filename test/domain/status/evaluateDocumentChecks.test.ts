@@ -39,6 +39,19 @@ describe("an edit after a document check", () => {
     }
   );
 
+  it.each([
+    ["2036-02-09", "amber"],
+    ["2030-02-09", "green"],
+    ["2029-02-09", "green"],
+  ])(
+    "that sets docExpiry to %s for a passport expiring on 2030-02-09 gives %s",
+    (docExpiry, expectedStatus) => {
+      const match = buildDocumentCheck({ passportFields: { docExpiry: "2030-02-09" } });
+
+      expect(evaluateChecks([match], { ...ORIGINAL_VALUES, docExpiry }).status).toBe(expectedStatus);
+    }
+  );
+
   it("preserves a match when it changes only the name", () => {
     expect(evaluateChecks([buildCheck("mrz", "match")], { ...ORIGINAL_VALUES, surname: "Lind" }).status).toBe(
       "green"
