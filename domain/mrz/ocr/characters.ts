@@ -1,5 +1,5 @@
-import { invert } from "es-toolkit";
-import { FILLER } from "@/domain/mrz/td3Layout";
+import { invert, zipObject } from "es-toolkit";
+import { FILLER, NAME_SEPARATOR } from "@/domain/mrz/td3Layout";
 
 /** Marks a position whose character was not recognized. It has no vote. */
 export const UNKNOWN = "?";
@@ -14,7 +14,18 @@ export const DIGIT_CLASS = `[0-9${Object.keys(DIGITS_BY_LETTER).join("")}L?]`;
 /** Each group is one digit with the letters that OCR confuses with it. */
 const LOOKALIKE_GROUPS = ["0OQDC", "1IL", "2Z", "4A", "5S", "6G", "7TZ", "8BS", "9Q"];
 
-const CHARACTERS_BY_SYMBOL: Record<string, string> = { "«": FILLER, "‹": FILLER, $: "S", "§": "S", "€": "C" };
+const LATIN_LETTERS_BY_CYRILLIC = zipObject([..."АВЕКМНОРСТХ"], [..."ABEKMHOPCTX"]);
+const CHARACTERS_BY_SYMBOL: Record<string, string> = {
+  ...LATIN_LETTERS_BY_CYRILLIC,
+  "«": FILLER,
+  "‹": FILLER,
+  "≤": FILLER,
+  $: "S",
+  "§": "S",
+  "€": "C",
+};
+/** OCR returns `«` for one filler or for two. In a name without another separator, the first is the separator. */
+const GUILLEMET_SEPARATOR_PATTERN = /^(P.{4}[A-Z]+(?:<[A-Z]+)*)«(?=[A-Z]+(?:[<«][A-Z]+)*(?:[<«]{3}|[<«]*$))/;
 const SYMBOL_PATTERN = /[^A-Za-z0-9<?]/g;
 /** Glyphs that occupy a position but resemble no single MRZ character: `g` is read for 0, 6, 8 and 9. */
 const AMBIGUOUS_GLYPH_PATTERN = /[abdeghnqrté£¢@]/g;
@@ -25,6 +36,8 @@ const TRAILING_NOISE_PATTERN = /(?: [A-Z]?[a-z]{1,2}[A-Z]?){1,3}[ .:;|]*$/;
 export function normalizeLine(line: string): string {
   return line
     .replace(TRAILING_NOISE_PATTERN, "")
+    .replaceAll(" ", "")
+    .replace(GUILLEMET_SEPARATOR_PATTERN, `$1${NAME_SEPARATOR}`)
     .replace(AMBIGUOUS_GLYPH_PATTERN, UNKNOWN)
     .replace(SYMBOL_PATTERN, (symbol) => CHARACTERS_BY_SYMBOL[symbol] ?? "")
     .toUpperCase();

@@ -4,7 +4,6 @@
 import { uniq } from "es-toolkit";
 import { calculateCheckDigit } from "@/domain/mrz/checkDigit";
 import { countMismatches, UNKNOWN } from "@/domain/mrz/ocr/characters";
-import { hasAmbiguousPrefix, repairPrefix } from "@/domain/mrz/ocr/docNumberPrefix";
 import { findPrintedNumbers } from "@/domain/mrz/ocr/findPrintedNumbers";
 import type { FrameReading } from "@/domain/mrz/ocr/readFrame";
 import { MIN_AGREEING_FRAME_COUNT, voteByPosition, voteOnValue } from "@/domain/mrz/ocr/voting";
@@ -13,6 +12,11 @@ import { MIN_AGREEING_FRAME_COUNT, voteByPosition, voteOnValue } from "@/domain/
 const MIN_REPAIRED_FRAME_COUNT = 4;
 /** How many readings of the number outweigh one different reading with the same check digit. */
 const MIN_VOTES_PER_COLLISION = 3;
+/**
+ * The first two weights sum to 10, so `OO` read as `00`, or `II` as `11`, keeps its check digit. The page cannot
+ * confirm these, because its typeface need not distinguish them.
+ */
+const AMBIGUOUS_PREFIX_PATTERN = /^([0O1I])\1/;
 
 /** The page has a vote only at the positions where the MRZ readings disagree. */
 function voteOnDocNumber(mrzNumbers: readonly string[], printedNumbers: readonly string[]): string {
@@ -40,7 +44,7 @@ function isAmbiguous(docNumber: string, numbers: readonly string[]): boolean {
  * Returns the document number with its fillers, or `null` if it could be misread without detection.
  * It must be confirmed by the page, by frames that needed no repair, or by `MIN_REPAIRED_FRAME_COUNT` frames.
  */
-export function resolveDocNumber(readings: readonly FrameReading[], docIssuer: string): string | null {
+export function resolveDocNumber(readings: readonly FrameReading[]): string | null {
   const mrzNumbers = readings.map(({ secondLine }) => secondLine.docNumber);
   const printedNumbers = readings.flatMap(({ secondLine, printedLines }) =>
     findPrintedNumbers(
@@ -49,19 +53,16 @@ export function resolveDocNumber(readings: readonly FrameReading[], docIssuer: s
     )
   );
   const docNumber = voteOnDocNumber(mrzNumbers, printedNumbers);
-  if (
-    docNumber.includes(UNKNOWN) ||
-    isAmbiguous(docNumber, [...mrzNumbers, ...printedNumbers]) ||
-    hasAmbiguousPrefix(docNumber, docIssuer)
-  ) {
+  if (docNumber.includes(UNKNOWN) || isAmbiguous(docNumber, [...mrzNumbers, ...printedNumbers])) {
     return null;
   }
 
   const agreeingReadings = readings.filter(({ secondLine }) => secondLine.docNumber === docNumber);
-  if (agreeingReadings.filter(({ repairCount }) => repairCount === 0).length >= MIN_AGREEING_FRAME_COUNT) {
-    return docNumber;
-  }
+  const unrepairedCount = agreeingReadings.filter(({ repairCount }) => repairCount === 0).length;
   const isPrinted = printedNumbers.some((number) => countMismatches(number, docNumber) === 0);
-  const isConfirmed = isPrinted || agreeingReadings.length >= MIN_REPAIRED_FRAME_COUNT;
-  return isConfirmed ? repairPrefix(docNumber, docIssuer) : null;
+  const isConfirmed =
+    (isPrinted && !AMBIGUOUS_PREFIX_PATTERN.test(docNumber)) ||
+    unrepairedCount >= MIN_AGREEING_FRAME_COUNT ||
+    agreeingReadings.length >= MIN_REPAIRED_FRAME_COUNT;
+  return isConfirmed ? docNumber : null;
 }

@@ -30,7 +30,7 @@ export function resolveSecondLine(readings: readonly FrameReading[], docIssuer: 
     );
 
   const line = formatSecondLine({
-    docNumber: resolveDocNumber(readings, docIssuer) ?? UNKNOWN,
+    docNumber: resolveDocNumber(readings) ?? UNKNOWN,
     docNumberCheckDigit: voteOnField("docNumberCheckDigit"),
     birthDate: voteOnField("birthDate"),
     docExpiry: voteOnField("docExpiry"),

@@ -39,6 +39,10 @@ describe("extractMrz repair", () => {
     ["digits in a name", "ISOLDE", "1S0LDE"],
     ["letters in the padding", "<<<<<<<<<<", "<<<<KcceS<"],
     ["guillemets", "<<<<", "««"],
+    ["a guillemet for the name separator", "WICK<<", "WICK«"],
+    ["a guillemet between given names", "ISOLDE<", "ISOLDE«"],
+    ["a less-than-or-equal sign", "WICK<<", "WICK<≤"],
+    ["a Cyrillic lookalike", "P<", "\u0420<"],
     ["dropped fillers", "<<<<<<<<<<", ""],
     ["spaces", "GBR", " GBR "],
     ["noise before the line", /^/, "| ae "],
@@ -52,6 +56,7 @@ describe("extractMrz repair", () => {
   it.each([
     ["reversed lines", [SECOND_LINE, "PASSPORT", FIRST_LINE]],
     ["consecutive fragments", [FIRST_LINE, "5382049173GBR", "8403179F3108228<<<<<<", "<<<<<<<<04"]],
+    ["fragments with dropped fillers", [FIRST_LINE, "5382049173GBR8403179F3108228<<<<", "<04"]],
     [
       "unordered fragments",
       [SECOND_LINE.slice(30), FIRST_LINE.slice(0, 19), SECOND_LINE.slice(0, 30), FIRST_LINE.slice(19)],
@@ -69,6 +74,10 @@ describe("extractMrz repair", () => {
     const frame = ["AA3018275", ...replaceText(lines, "ARG0", "ARGO0")];
 
     expect(extractMrz([frame, frame])).toEqual(lines);
+  });
+
+  it("ignores a misaligned last frame", () => {
+    expect(extractMrz([LINES, LINES, replaceText(LINES, "538204917", "5382049917")])).toEqual(LINES);
   });
 
   it("outvotes a misread digit", () => {
@@ -141,17 +150,28 @@ describe("extractMrz docNumber", () => {
     expect(extractMrz([frame, frame])).toEqual(LINES);
   });
 
-  it("repairs the issuer's letter prefix in noisy frames", () => {
-    const lines = buildLines({ docIssuer: "ITA", nationality: "ITA", docNumber: "YB4729035" });
-    const frame = ["Y84729035", ...replaceText(replaceText(lines, "YB", "Y8"), "ITA", "1TA")];
+  it.each([
+    ["ARG", "22472903N"],
+    ["ARG", "26472903N"],
+    ["CAN", "647290351"],
+  ])("keeps the leading digits of %s number %s", (docIssuer, docNumber) => {
+    const lines = buildLines({ docIssuer, docNumber, birthDate: "1984-03-17" });
+    const frame = [docNumber, ...replaceText(lines, "840317", "84O317")];
 
     expect(extractMrz([frame, frame])).toEqual(lines);
   });
 
-  it("returns null for 00 in the issuer's letter prefix", () => {
-    const frame = buildLines({ docIssuer: "POL", docNumber: "004729035" });
+  it.each(["004729035", "114729035"])("does not confirm the prefix of %s by the page", (docNumber) => {
+    const lines = buildLines({ docNumber, birthDate: "1984-03-17" });
+    const frame = [docNumber, ...replaceText(lines, "840317", "84O317")];
 
     expect(extractMrz([frame, frame])).toBeNull();
+  });
+
+  it("reads clean frames of a number that starts with 00", () => {
+    const lines = buildLines({ docIssuer: "POL", docNumber: "004729035" });
+
+    expect(extractMrz([lines, lines])).toEqual(lines);
   });
 });
 
@@ -172,6 +192,13 @@ describe("extractMrz names", () => {
     const noisyFrame = ["DE", ...replaceText(lines, "DE<LA", "DE<KLA")];
 
     expect(extractMrz([noisyFrame, lines, lines])).toEqual(lines);
+  });
+
+  it("reads a guillemet within a surname as one filler", () => {
+    const lines = buildLines({ surname: "DE LA CROIX" });
+    const frame = replaceText(lines, "DE<LA", "DE«LA");
+
+    expect(extractMrz([frame, frame])).toEqual(lines);
   });
 
   it("keeps a given name that is printed on its own line", () => {
