@@ -12,6 +12,7 @@ import { comparePassport, toPassportFields } from "@/domain/documents/comparePas
 import { readAccessKey } from "@/domain/mrz/accessKey";
 import { parseMrz } from "@/domain/mrz/parseMrz";
 import type { MrzParseResult } from "@/domain/mrz/types";
+import type { Passenger } from "@/domain/schemas/passenger";
 import type { ScannedPassport } from "@/store/scanStore";
 
 export interface MrzScan {
@@ -28,7 +29,7 @@ export interface InvalidScanResult {
 }
 
 export interface ComparedScanResult {
-  /** `ambiguousMatch`: a match with a different name, while another passenger fits too, such as a twin. */
+  /** `ambiguousMatch`: a match, while another passenger fits too, such as a twin or a namesake. */
   kind: "match" | "ambiguousMatch" | "mismatch" | "unconfirmed";
   passport: ScannedPassport;
   details: PassengerDetails;
@@ -45,6 +46,11 @@ export interface UnresolvedScanResult extends ScanCandidates {
 
 export type MrzScanResult = InvalidScanResult | ComparedScanResult | UnresolvedScanResult;
 
+/** Whether other passengers match more identifiers than `passenger`, who has no `docNumber`. */
+function hasCloserCandidate(passenger: Passenger, { matchedBy }: ScanCandidates): boolean {
+  return matchedBy === "docNumber" || (matchedBy === "nameAndBirthDate" && passenger.birthDate === null);
+}
+
 /** Returns `null` if the passenger is deleted or not on this device. */
 async function compareWithPassenger(
   connection: Connection,
@@ -55,13 +61,18 @@ async function compareWithPassenger(
   if (!details || details.passenger.deleted) {
     return null;
   }
-  const { result, mismatchFields } = comparePassport(details.passenger, toPassportFields(passport.fields));
-  if (mismatchFields.length === 0) {
-    return { kind: "match", passport, details, otherEntries: [] };
+  const { passenger, voyage } = details;
+  const { result, mismatchFields } = comparePassport(passenger, toPassportFields(passport.fields));
+  const match: ComparedScanResult = { kind: "match", passport, details, otherEntries: [] };
+  if (mismatchFields.length === 0 && passenger.docNumber !== null) {
+    return match;
   }
-  const { entries } = await findScanCandidates(connection, details.voyage.id, passport.fields, passengerId);
-  const kind = result === "match" && entries.length > 0 ? "ambiguousMatch" : result;
-  return { kind, passport, details, otherEntries: entries };
+  const candidates = await findScanCandidates(connection, voyage.id, passport.fields, passengerId);
+  if (mismatchFields.length === 0 && !hasCloserCandidate(passenger, candidates)) {
+    return match;
+  }
+  const kind = result === "match" && candidates.entries.length > 0 ? "ambiguousMatch" : result;
+  return { kind, passport, details, otherEntries: candidates.entries };
 }
 
 async function lookUpPassenger(

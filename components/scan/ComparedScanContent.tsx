@@ -32,7 +32,7 @@ function describeResult({ kind, details }: ComparedScanResult): { title: string;
     default:
       return {
         title: "Is this the right passenger?",
-        message: `The name in the passport is not ${name}, and another passenger fits it too.`,
+        message: `This passport may belong to someone other than ${name}. Ask for their cabin.`,
       };
   }
 }

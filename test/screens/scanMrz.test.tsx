@@ -120,6 +120,32 @@ describe("MRZ capture", () => {
   });
 });
 
+describe("a record without identifiers", () => {
+  it.each([
+    ["docNumber", {}],
+    ["birthDate", { docNumber: null }],
+  ])("requires confirmation when a namesake has the passport's %s", async (_, namesakeFields) => {
+    await app.addPassenger({ bookingCode: "NF-1", ...namesakeFields });
+    const passenger = await app.addPassenger({ bookingCode: "NF-2", docNumber: null, birthDate: null });
+    await app.openScan({ passengerId: passenger.id });
+
+    await presentPassport();
+
+    expect(screen.getByText("Is this the right passenger?")).toBeOnTheScreen();
+    expect(await app.readDocumentChecks()).toEqual([]);
+  });
+
+  it("gets the check when a namesake has another passport", async () => {
+    await app.addPassenger({ bookingCode: "NF-1", docNumber: "ZZ999", birthDate: "1960-01-20" });
+    const passenger = await app.addPassenger({ bookingCode: "NF-2", docNumber: null, birthDate: null });
+    await app.openScan({ passengerId: passenger.id });
+
+    await presentPassport();
+
+    expect(await app.readDocumentChecks()).toMatchObject([{ passengerId: passenger.id, result: "match" }]);
+  });
+});
+
 describe("failed check digit", () => {
   beforeEach(async () => {
     await app.addPassenger();
