@@ -1,3 +1,5 @@
+import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
+import { memoize } from "es-toolkit";
 import type { Tone } from "@/constants/colors";
 import { STATUS_COLOR_LABELS } from "@/constants/labels";
 import { statusSchema } from "@/domain/schemas/status";
@@ -49,32 +51,34 @@ function buildExceptionSection({ counts, entries }: VoyageReportData): Section {
 }
 
 function listColumns(createdAt: Date): Column<VoyageReportEntry>[] {
+  // Many check-ins share a minute, and date-fns parses its pattern on each call.
+  const formatMinute = memoize((timestamp: string) => formatCheckInTime(timestamp, createdAt), {
+    getCacheKey: (timestamp) => millisecondsToMinutes(Date.parse(timestamp)),
+  });
   return [
     {
       label: "No.",
-      width: 42,
+      width: 40,
       getParagraphs: (_entry, index) => [{ text: `${index + 1}`, variant: "caption" }],
     },
     {
       label: "Status",
-      width: 68,
+      width: 70,
       getParagraphs: ({ status }) => [{ text: STATUS_COLOR_LABELS[status], variant: "strong", status }],
     },
-    { label: "Guest", width: 169, getParagraphs: (entry) => [{ text: formatListName(entry) }] },
-    { label: "Cabin", width: 52, getParagraphs: ({ cabin }) => [{ text: cabin ?? NO_VALUE }] },
+    { label: "Guest", width: 161, getParagraphs: (entry) => [{ text: formatListName(entry) }] },
+    { label: "Cabin", width: 50, getParagraphs: ({ cabin }) => [{ text: cabin ?? NO_VALUE }] },
     {
       label: "Nationality",
-      width: 68,
+      width: 73,
       getParagraphs: ({ nationality }) => [{ text: nationality ?? NO_VALUE }],
     },
     {
       label: "Checked in",
-      width: 86,
-      getParagraphs: ({ checkedInAt }) => [
-        { text: checkedInAt ? formatCheckInTime(checkedInAt, createdAt) : NO_VALUE },
-      ],
+      width: 84,
+      getParagraphs: ({ checkedInAt }) => [{ text: checkedInAt ? formatMinute(checkedInAt) : NO_VALUE }],
     },
-    { label: "Open reasons", width: 212, getParagraphs: (entry) => describeStatusReasons(entry, "caption") },
+    { label: "Open reasons", width: 219, getParagraphs: (entry) => describeStatusReasons(entry, "caption") },
   ];
 }
 

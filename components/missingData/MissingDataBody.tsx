@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -57,7 +56,8 @@ export function MissingDataBody({ result, selectField, loadNextPage }: Props): R
           <Button label="Show all missing data" onPress={() => selectField(null)} />
         </EmptyState>
       ) : (
-        <FlashList
+        // FlashList loses its scroll offset if it measures its rows while the screen is hidden behind the form.
+        <FlatList
           // Each filter starts at its first card.
           key={selectedField}
           testID="missing-data-list"

@@ -57,7 +57,7 @@ export function ReportFlow({ details, initialPassengerId }: Props): ReactNode {
         key={voyage.id}
         header={header}
         request={{ kind, voyageId: voyage.id }}
-        progressMessage={`Laying out ${formatQuantity(manifestCounts.total, "passenger")}. A long list takes a little while.`}
+        progressMessage={`Laying out ${formatQuantity(manifestCounts.total, "passenger")}.`}
       />
     );
   }

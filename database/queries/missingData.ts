@@ -1,4 +1,4 @@
-import { orderBy, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 import { type ManifestEntry, readManifestEntries, selectVoyageEntries } from "@/database/queries/manifest";
 import type { Connection } from "@/database/schema";
 import { REQUIRED_FIELDS, type RequiredField } from "@/domain/status/requiredFields";
@@ -16,7 +16,7 @@ export interface MissingData {
   entries: ManifestEntry[];
   /** Counts the whole voyage, regardless of `field` and `limit`. */
   passengerCount: number;
-  /** One item for each required field, in descending order of `count`. */
+  /** One item for each required field, in a fixed order. */
   fieldCounts: { field: RequiredField; count: number }[];
 }
 
@@ -45,6 +45,6 @@ export async function getMissingData(
   return {
     entries,
     passengerCount: sumBy(groups, ({ count }) => count),
-    fieldCounts: orderBy(fieldCounts, ["count"], ["desc"]),
+    fieldCounts,
   };
 }

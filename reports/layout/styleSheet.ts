@@ -35,7 +35,7 @@ export const STYLE_SHEET = html`<style>
     overflow-wrap: anywhere;
   }
   .page + .page { break-before: page; }
-  section { padding-bottom: ${SECTION_GAP}px; }
+  section:not(:last-child) { padding-bottom: ${SECTION_GAP}px; }
   p { margin: 0; padding: 0 ${CELL_PADDING.horizontal}px; }
   ${TEXT_RULES}
   .title { letter-spacing: -0.4px; }

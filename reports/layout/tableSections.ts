@@ -40,7 +40,8 @@ function createCellBuilder<Row>({
   getParagraphs,
 }: Column<Row>): (row: Row, rowIndex: number) => Block {
   const buildCell = memoize((paragraphs: Paragraph[]) => buildTextBlock(paragraphs, width), {
-    getCacheKey: JSON.stringify,
+    getCacheKey: (paragraphs) =>
+      paragraphs.map(({ variant, status, text }) => `${variant} ${status} ${text}`).join("\n"),
   });
   return (row, rowIndex) => buildCell(getParagraphs(row, rowIndex));
 }

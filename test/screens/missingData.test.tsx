@@ -43,7 +43,7 @@ it("shows the totals in the header", async () => {
   expect(screen.getByText("2 passengers · 3 fields")).toBeVisible();
 });
 
-it("offers a filter for each missing field, the most frequent first", async () => {
+it("offers a filter for each missing field", async () => {
   await renderReview();
 
   const labels = screen.getAllByRole("checkbox").map(({ props }) => props.accessibilityLabel);

@@ -36,7 +36,7 @@ function BrowserFrame({ html, onScroll }: FrameProps): ReactNode {
             sandbox="allow-same-origin"
             srcDoc={html}
             onLoad={(event) => observeScrolling(event.currentTarget)}
-            style={{ flex: 1, border: 0 }}
+            style={{ flex: 1, border: 0, colorScheme: "light" }}
           />
         </View>
       ) : null}
@@ -48,14 +48,15 @@ function NativeFrame({ html, onScroll }: FrameProps): ReactNode {
   return (
     <WebView
       source={{ html }}
+      style={styles.webView}
       onLoadEnd={() => onScroll(0)}
       onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y / nativeEvent.contentSize.height)}
     />
   );
 }
 
-export function SimulatedPdfViewer({ pdfFile, backgroundColor, onPageChange }: PdfViewerProps): ReactNode {
-  const html = readPreviewHtml(pdfFile, backgroundColor);
+export function SimulatedPdfViewer({ pdfFile, onPageChange }: PdfViewerProps): ReactNode {
+  const html = readPreviewHtml(pdfFile, "transparent");
   const pageCount = html.match(PAGE_PATTERN)?.length ?? 1;
   const Frame = Platform.OS === "web" ? BrowserFrame : NativeFrame;
 
@@ -73,5 +74,6 @@ export function SimulatedPdfViewer({ pdfFile, backgroundColor, onPageChange }: P
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: "hidden" },
+  webView: { backgroundColor: "transparent" },
   paper: { position: "absolute", width: PAPER_WIDTH, transformOrigin: "top left" },
 });

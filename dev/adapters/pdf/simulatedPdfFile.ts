@@ -17,7 +17,7 @@ export function readPreviewHtml({ uri }: PdfFile, backgroundColor: string): stri
   const previewHead = `<meta name="viewport" content="width=${PAPER_WIDTH}">
     <style media="screen">
       html { background: ${backgroundColor}; scrollbar-width: none; }
-      body { width: ${PAPER_WIDTH}px; margin: 0 auto; }
+      body { display: grid; align-content: center; min-height: 100vh; width: ${PAPER_WIDTH}px; margin: 0 auto; }
       .page { min-height: ${PAPER.height}pt; padding: ${PAPER.margin}pt; background: ${FIXED_COLORS.white}; }
       .page + .page { margin-top: ${PAGE_GAP}px; content-visibility: auto; }
     </style>`;
