@@ -15,7 +15,7 @@ import { formatDate } from "@/formatting/dates";
 import { useTheme } from "@/hooks/useTheme";
 
 const OUTCOME_TONES: Record<ImportOutcome, Tone> = {
-  created: "green",
+  created: "primary",
   updated: "primary",
   unchanged: "neutral",
   rejected: "red",

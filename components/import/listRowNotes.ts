@@ -20,7 +20,7 @@ interface RowNote extends NoteStyle {
 }
 
 const WARNING_STYLE: NoteStyle = { icon: "alert-circle", color: "amber" };
-const CHANGE_STYLE: NoteStyle = { icon: "sync-circle", color: "primary" };
+const CHANGE_STYLE: NoteStyle = { icon: "pencil", color: "primary" };
 const EXCLUSION_STYLES: Partial<Record<ImportRow["outcome"], NoteStyle>> = {
   rejected: { icon: "close-circle", color: "red" },
   skipped: { icon: "remove-circle", color: "secondaryText" },

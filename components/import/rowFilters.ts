@@ -24,7 +24,11 @@ export function buildRowFilters(rows: ImportRow[]): RowFilter[] {
     label: OUTCOME_LABELS[outcome],
     rows: rows.filter((row) => row.outcome === outcome),
   });
-  const problemRows = sortBy(rows.filter(hasProblem), [({ outcome }) => outcome !== "rejected", "rowNumber"]);
+  const problemRows = sortBy(rows.filter(hasProblem), [
+    ({ outcome }) => outcome !== "rejected",
+    ({ validationErrors }) => validationErrors.length === 0,
+    "rowNumber",
+  ]);
   return [
     { label: "Problems", rows: problemRows },
     filterByOutcome("created"),

@@ -9,8 +9,9 @@ import type { Sheet } from "@/server/import/types";
 
 const DELIMITERS = [",", ";", "\t", "|"] as const;
 /** Binary data, or the start of HTML, XML, JSON or RTF. */
-const OTHER_FORMAT_PATTERN = /\0|^\s*(?:<[a-z?!]|\[?\s*\{)/i;
+const OTHER_FORMAT_PATTERN = /\0|^\s*(?:<[a-z?!]|\{|\[\s*\{)/i;
 const LINE_ENDING_PATTERN = /\r{1,2}\n|\r/g;
+const NON_EMPTY_LINE_PATTERN = /\w.*/g;
 
 function decodeText(bytes: Buffer): string {
   try {
@@ -40,6 +41,10 @@ function hasEnclosedRows(cells: string[], delimiter: string): boolean {
 }
 
 export function readCsv(bytes: Buffer): Sheet {
+  // Decoding 10 MB takes seconds, so a file far over the limit is rejected before it.
+  if ((bytes.toString("latin1").match(NON_EMPTY_LINE_PATTERN)?.length ?? 0) > MAX_ROW_NUMBER) {
+    throw createTooManyRowsError();
+  }
   const text = decodeText(bytes).replace(LINE_ENDING_PATTERN, "\n");
   if (OTHER_FORMAT_PATTERN.test(text)) {
     throw new ApiError(

@@ -83,20 +83,19 @@ function readCellLayout(
 ): Omit<SheetLayout, "isHidden"> {
   const formattedCells: SheetLayout["formattedCells"] = [];
   const mergedRanges: SheetLayout["mergedRanges"] = [];
-  let cell: Attributes = {};
+  let position: CellPosition = { rowIndex: 0, columnIndex: 0 };
+  let formatCode: string | undefined;
   let lastRowNumber = 0;
   let valueRowCount = 0;
   let valueColumnCount = 0;
   let mergedCellCount = 0;
 
   function addValue(): void {
-    const position = parseCellReference(cell.r);
-    valueRowCount = Math.max(valueRowCount, lastRowNumber, position.rowIndex + 1);
+    valueRowCount = lastRowNumber;
     valueColumnCount = Math.max(valueColumnCount, position.columnIndex + 1);
     if (valueRowCount > MAX_ROW_NUMBER) {
       throw createTooManyRowsError();
     }
-    const formatCode = styleFormats[Number(cell.s)];
     if (formatCode) {
       formattedCells.push({ ...position, formatCode });
     }
@@ -106,7 +105,9 @@ function readCellLayout(
     if (name === "row") {
       lastRowNumber = Math.max(lastRowNumber + 1, Number(attributes.r) || 0);
     } else if (name === "c") {
-      cell = attributes;
+      position = parseCellReference(attributes.r);
+      formatCode = styleFormats[Number(attributes.s)];
+      lastRowNumber = Math.max(lastRowNumber, position.rowIndex + 1);
     } else if (name === "v" || name === "is") {
       addValue();
     } else if (name === "mergeCell") {

@@ -34,11 +34,12 @@ type FindCandidates = (row: MatchedRow) => Candidate[];
 
 /** A mistyped document number must not replace one person's record with another's. */
 function canBeSamePerson(row: Identity, stored: Identity): boolean {
-  return (
-    areEqual(row.birthDate, stored.birthDate) ||
-    areEqual(row.givenNames[0] ?? null, stored.givenNames[0] ?? null) ||
-    (row.surname === stored.surname && !areDifferent(row.birthDate, stored.birthDate))
-  );
+  const differences = [
+    areDifferent(row.surname || null, stored.surname || null),
+    areDifferent(row.givenNames[0] ?? null, stored.givenNames[0] ?? null),
+    areDifferent(row.birthDate, stored.birthDate),
+  ];
+  return areEqual(row.birthDate, stored.birthDate) || differences.filter(Boolean).length <= 1;
 }
 
 /** Returns true if one identity only has values, or further given names, that the other lacks. */

@@ -19,6 +19,8 @@ interface SheetDraft {
   rows: Cell[][];
   name?: string;
   isHidden?: boolean;
+  /** Applies to the whole workbook. */
+  uses1904Dates?: boolean;
   mergedRanges?: string[];
   /** Appended to the sheet's rows unchanged. */
   extraRowXml?: string;
@@ -82,8 +84,9 @@ export function buildWorkbook(...sheets: SheetDraft[]): Buffer {
     (_, index) =>
       `<Relationship Id="rId${index}" Type="${RELATIONSHIPS}/worksheet" Target="worksheets/sheet${index}.xml"/>`
   );
+  const properties = `<workbookPr date1904="${Number(sheets.some(({ uses1904Dates }) => uses1904Dates))}"/>`;
   return buildZip({
-    "xl/workbook.xml": `<workbook xmlns="${NAMESPACE}" xmlns:r="${RELATIONSHIPS}"><sheets>${sheetElements.join("")}</sheets></workbook>`,
+    "xl/workbook.xml": `<workbook xmlns="${NAMESPACE}" xmlns:r="${RELATIONSHIPS}">${properties}<sheets>${sheetElements.join("")}</sheets></workbook>`,
     "xl/_rels/workbook.xml.rels": `<Relationships>${relationships.join("")}</Relationships>`,
     "xl/styles.xml": buildStylesXml(formatCodes),
     ...Object.fromEntries(
