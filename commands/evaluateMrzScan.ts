@@ -1,11 +1,8 @@
 import type { Services } from "@/commands/createServices";
 import type { ManifestEntry } from "@/database/queries/manifest";
 import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
-import {
-  findScanCandidates,
-  isVoyageDownloaded,
-  type ScanCandidates,
-} from "@/database/queries/scanCandidates";
+import { findScanCandidates, type ScanCandidates } from "@/database/queries/scanCandidates";
+import { isVoyageDownloaded } from "@/database/queries/voyages";
 import type { Connection } from "@/database/schema";
 import { toIsoDate } from "@/domain/dates";
 import { comparePassport, toPassportFields } from "@/domain/documents/comparePassport";

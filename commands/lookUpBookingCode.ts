@@ -1,6 +1,7 @@
 import type { Services } from "@/commands/createServices";
 import type { ManifestEntry } from "@/database/queries/manifest";
-import { findBookingEntries, isVoyageDownloaded } from "@/database/queries/scanCandidates";
+import { findBookingEntries } from "@/database/queries/scanCandidates";
+import { isVoyageDownloaded } from "@/database/queries/voyages";
 import { bookingCodeSchema, MAX_BOOKING_CODE_LENGTH } from "@/domain/schemas/passenger";
 
 /** Includes a lone surrogate, which truncation can leave and a URL cannot encode. */

@@ -6,7 +6,7 @@ import { Pill, type PillProps } from "@/components/Pill";
 import { TouchTarget } from "@/components/TouchTarget";
 import { SPACING } from "@/constants/layout";
 import type { QueueCounts } from "@/database/changeQueue";
-import { isVoyageDownloaded } from "@/database/queries/scanCandidates";
+import { isVoyageDownloaded } from "@/database/queries/voyages";
 import { formatCount } from "@/formatting/counts";
 import { formatTime } from "@/formatting/dates";
 import { useLiveQuery } from "@/hooks/useLiveQuery";

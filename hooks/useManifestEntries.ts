@@ -7,7 +7,7 @@ import {
   type ManifestCriteria,
   type ManifestEntry,
 } from "@/database/queries/manifest";
-import { isVoyageDownloaded } from "@/database/queries/scanCandidates";
+import { isVoyageDownloaded } from "@/database/queries/voyages";
 import type { Connection } from "@/database/schema";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 

@@ -44,11 +44,16 @@ export interface ManifestCounts extends VoyageCounts {
   needsReview: number;
 }
 
-type EntryQuery = SelectQueryBuilder<DatabaseSchema, "manifestEntries", object>;
+export type EntryQuery = SelectQueryBuilder<DatabaseSchema, "manifestEntries", object>;
 
 /** Starts a query over the passengers of a voyage. `readManifestEntries` runs it. */
 export function selectVoyageEntries(connection: Connection, voyageId: string): EntryQuery {
   return connection.selectFrom("manifestEntries").where("voyageId", "=", voyageId);
+}
+
+/** SQLite scans the whole voyage unless an index covers the query, as it does a subquery for `passengerId`. */
+export function selectWithSubquery(connection: Connection, query: EntryQuery): EntryQuery {
+  return connection.selectFrom("manifestEntries").where("passengerId", "in", query.select("passengerId"));
 }
 
 /** Returns the entries of `query`, ordered by name. */
@@ -112,14 +117,10 @@ export async function listCabinEntries(
   voyageId: string,
   cabin: string
 ): Promise<ManifestEntry[]> {
-  // The cabin index covers this subquery. A query for the other columns would scan the whole voyage.
-  const passengerIds = selectVoyageEntries(connection, voyageId)
+  const query = selectVoyageEntries(connection, voyageId)
     .where("cabin", "=", cabin)
-    .select("passengerId")
     .limit(MAX_CABIN_PASSENGER_COUNT + 1);
-  const entries = await readManifestEntries(
-    connection.selectFrom("manifestEntries").where("passengerId", "in", passengerIds)
-  );
+  const entries = await readManifestEntries(selectWithSubquery(connection, query));
   return entries.length > MAX_CABIN_PASSENGER_COUNT ? [] : entries;
 }
 

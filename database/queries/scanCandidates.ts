@@ -1,9 +1,11 @@
 import { range, uniq } from "es-toolkit";
 import {
   buildSearchCondition,
+  type EntryQuery,
   type ManifestEntry,
   readManifestEntries,
   selectVoyageEntries,
+  selectWithSubquery,
 } from "@/database/queries/manifest";
 import type { Connection } from "@/database/schema";
 import { appendBookingCodeSuffix } from "@/domain/bookingCodes";
@@ -13,19 +15,11 @@ import { SPELLINGS_BY_LETTER } from "@/domain/names/letterSpellings";
 import { splitName } from "@/domain/names/personName";
 
 const NAME_FIELDS = ["surname", "givenNames"] as const;
-/** A larger number is part of the code itself: `NF` must not match `NF-1001`. */
-const MAX_BOOKING_CODE_SUFFIX = 99;
-
-type EntryQuery = ReturnType<typeof selectVoyageEntries>;
+const SUFFIX_BATCH_SIZE = 99;
 
 export interface ScanCandidates {
   matchedBy: "docNumber" | "nameAndBirthDate" | "name";
   entries: ManifestEntry[];
-}
-
-/** SQLite scans the whole voyage unless an index covers the query, as it does a subquery for `passengerId`. */
-function selectWithSubquery(connection: Connection, query: EntryQuery): EntryQuery {
-  return connection.selectFrom("manifestEntries").where("passengerId", "in", query.select("passengerId"));
 }
 
 /** A blank name field of the record is not a difference. */
@@ -99,28 +93,31 @@ export async function findScanCandidates(
   return { matchedBy: "name", entries: nameMatches.flat() };
 }
 
+/**
+ * Suffixes count up from 1, so the search ends at the first batch without a stored code.
+ * A number beyond that batch is part of the code itself: `NF` must not match `NF-1001`.
+ */
+async function listSuffixedCodes(query: EntryQuery, bookingCode: string): Promise<string[]> {
+  const storedCodes: string[] = [];
+  for (let firstNumber = 1; ; firstNumber += SUFFIX_BATCH_SIZE) {
+    const codes = range(firstNumber, firstNumber + SUFFIX_BATCH_SIZE).map((suffixNumber) =>
+      appendBookingCodeSuffix(bookingCode, suffixNumber)
+    );
+    const rows = await query.where("bookingCode", "in", codes).select("bookingCode").execute();
+    if (rows.length === 0) {
+      return storedCodes;
+    }
+    storedCodes.push(...rows.map((row) => row.bookingCode));
+  }
+}
+
 /** Finds the passenger with `bookingCode`, and those who share it with a suffix, such as `NF-1001-2`. */
-export function findBookingEntries(
+export async function findBookingEntries(
   connection: Connection,
   voyageId: string,
   bookingCode: string
 ): Promise<ManifestEntry[]> {
-  const suffixedCodes = range(1, MAX_BOOKING_CODE_SUFFIX + 1).map((suffixNumber) =>
-    appendBookingCodeSuffix(bookingCode, suffixNumber)
-  );
-  const query = selectVoyageEntries(connection, voyageId).where("bookingCode", "in", [
-    bookingCode,
-    ...suffixedCodes,
-  ]);
-  return readManifestEntries(selectWithSubquery(connection, query));
-}
-
-/** Until this is true, a lookup without candidates does not prove that the passenger is not on the voyage. */
-export async function isVoyageDownloaded(connection: Connection, voyageId: string): Promise<boolean> {
-  const row = await connection
-    .selectFrom("voyages")
-    .select("isDownloaded")
-    .where("id", "=", voyageId)
-    .executeTakeFirst();
-  return row?.isDownloaded === 1;
+  const query = selectVoyageEntries(connection, voyageId);
+  const codes = [bookingCode, ...(await listSuffixedCodes(query, bookingCode))];
+  return readManifestEntries(selectWithSubquery(connection, query.where("bookingCode", "in", codes)));
 }

@@ -88,3 +88,13 @@ export async function findVoyageDetails(
     downloadState: getDownloadState(row),
   };
 }
+
+/** Until this is true, a lookup without candidates does not prove that the passenger is not on the voyage. */
+export async function isVoyageDownloaded(connection: Connection, voyageId: string): Promise<boolean> {
+  const row = await connection
+    .selectFrom("voyages")
+    .select("isDownloaded")
+    .where("id", "=", voyageId)
+    .executeTakeFirst();
+  return row?.isDownloaded === 1;
+}

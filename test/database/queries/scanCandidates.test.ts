@@ -129,4 +129,16 @@ describe("findBookingEntries", () => {
 
     expect(entries).toHaveLength(expectedCount);
   });
+
+  it("returns all 120 passengers who share a code", async () => {
+    for (let suffixNumber = 1; suffixNumber <= 120; suffixNumber += 1) {
+      await addPassenger({ bookingCode: `CHOIR-${suffixNumber}` });
+    }
+
+    const entries = await services.database.read((connection) =>
+      findBookingEntries(connection, VOYAGE_ID, "CHOIR")
+    );
+
+    expect(entries).toHaveLength(120);
+  });
 });
