@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { FormScrollView } from "@/components/form/FormScrollView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { ChangeRejectedError } from "@/domain/schemas/rejection";
 import { useCommand, useErrorAlert } from "@/hooks/useCommand";
 import { useUnsavedChangesGuard } from "@/hooks/useDiscardConfirmation";
 import { useAdapters } from "@/hooks/useServices";
@@ -26,7 +27,7 @@ interface Props<Values extends FieldValues, Submission, Result>
   submitLabel: string;
   /** The title of the alert for a failure that `fieldErrors` does not cover. */
   errorTitle: string;
-  /** Maps the code of an `ApiError` to the field that shows it. */
+  /** Maps the code of an `ApiError` or a `ChangeRejectedError` to the field that shows it. */
   fieldErrors?: Record<string, { name: Path<NoInfer<Values>>; message: string }>;
   children: ReactNode;
 }
@@ -57,7 +58,8 @@ export function FormScreen<Values extends FieldValues, Submission, Result>({
       onSaved(result);
     },
     onError: (error) => {
-      const fieldError = error instanceof ApiError ? fieldErrors?.[error.code] : undefined;
+      const hasCode = error instanceof ApiError || error instanceof ChangeRejectedError;
+      const fieldError = hasCode ? fieldErrors?.[error.code] : undefined;
       if (fieldError) {
         haptics.playFeedback("error");
         setError(fieldError.name, { message: fieldError.message }, { shouldFocus: true });

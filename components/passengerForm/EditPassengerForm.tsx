@@ -34,7 +34,7 @@ export function EditPassengerForm({ initialDetails, focusedField }: Props): Reac
       initialFields={passenger}
       focusedField={focusedField ?? (isBookingCodeRejected ? "bookingCode" : undefined)}
       isBookingCodeRejected={isBookingCodeRejected}
-      savePassenger={(services, submission) => editPassenger(services, details, submission)}
+      saveSubmission={(services, submission) => editPassenger(services, details, submission)}
       onSaved={router.back}
     />
   );

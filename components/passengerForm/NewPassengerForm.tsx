@@ -14,7 +14,7 @@ export function NewPassengerForm({ voyage }: { voyage: Voyage }): ReactNode {
       voyage={voyage}
       initialFields={{ ...BLANK_PASSENGER_FIELDS, bookingCode: null }}
       focusedField="givenNames"
-      savePassenger={(services, submission) => createPassenger(services, voyage.id, submission)}
+      saveSubmission={(services, submission) => createPassenger(services, voyage.id, submission)}
       onSaved={(id) => router.replace(getPassengerPath({ id, voyageId: voyage.id }))}
     />
   );

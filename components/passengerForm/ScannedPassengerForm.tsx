@@ -69,7 +69,7 @@ export function ScannedPassengerForm({ voyage, passport }: Props): ReactNode {
         />
       }
       confirmSave={confirmMismatch}
-      savePassenger={(services, submission) => createPassenger(services, voyage.id, submission)}
+      saveSubmission={(services, submission) => createPassenger(services, voyage.id, submission)}
       onSaved={openPassenger}
     />
   );

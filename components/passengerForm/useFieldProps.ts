@@ -1,4 +1,5 @@
 import { useFormContext, useWatch } from "react-hook-form";
+import { getNextKeyProps } from "@/components/form/getNextKeyProps";
 import type { TextFieldProps } from "@/components/form/TextField";
 import { FIELD_LABELS } from "@/constants/labels";
 import type { PassengerFormField, PassengerFormValues } from "@/domain/schemas/passengerForm";
@@ -41,9 +42,7 @@ export function useFieldProps(focusedField: SectionProps["focusedField"]): Field
       "aria-label": LABELS[name],
       autoComplete: "off",
       autoCorrect: false,
-      enterKeyHint: "next",
-      submitBehavior: "submit",
-      onSubmitEditing: () => setFocus(nextField),
+      ...getNextKeyProps(() => setFocus(nextField)),
     }),
   };
 }
