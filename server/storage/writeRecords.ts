@@ -10,19 +10,20 @@ import type { AppliedChange, VoyageSummary, VoyageWrites } from "@/server/storag
 
 type SqlFragment = RawBuilder<unknown>;
 
-function buildJsonArray(records: object[]): SqlFragment {
-  return sql`${records.map((record) => JSON.stringify(record))}::json[]`;
+/** One JSON array is faster than a `json[]` parameter, in which the driver escapes every quotation mark. */
+function buildJsonColumn(records: object[]): SqlFragment {
+  return sql`json_array_elements(${JSON.stringify(records)}::json)`;
 }
 
 function buildVoyageUpsert(voyages: Voyage[]): SqlFragment {
   return sql`
     insert into voyages (id, start_date, end_date, deleted, record)
-    select * from unnest(
-      ${voyages.map(({ id }) => id)}::uuid[],
-      ${voyages.map(({ startDate }) => startDate)}::text[],
-      ${voyages.map(({ endDate }) => endDate)}::text[],
-      ${voyages.map(({ deleted }) => deleted)}::boolean[],
-      ${buildJsonArray(voyages)}
+    select * from rows from (
+      unnest(${voyages.map(({ id }) => id)}::uuid[]),
+      unnest(${voyages.map(({ startDate }) => startDate)}::text[]),
+      unnest(${voyages.map(({ endDate }) => endDate)}::text[]),
+      unnest(${voyages.map(({ deleted }) => deleted)}::boolean[]),
+      ${buildJsonColumn(voyages)}
     )
     on conflict (id) do update
     set start_date = excluded.start_date,
@@ -35,13 +36,13 @@ function buildVoyageUpsert(voyages: Voyage[]): SqlFragment {
 function buildPassengerUpsert(passengers: Passenger[]): SqlFragment {
   return sql`
     insert into passengers (id, voyage_id, updated_at, deleted, active_booking_code, record)
-    select * from unnest(
-      ${passengers.map(({ id }) => id)}::uuid[],
-      ${passengers.map(({ voyageId }) => voyageId)}::uuid[],
-      ${passengers.map(({ updatedAt }) => updatedAt)}::timestamptz[],
-      ${passengers.map(({ deleted }) => deleted)}::boolean[],
-      ${passengers.map(({ deleted, bookingCode }) => (deleted ? null : bookingCode))}::text[],
-      ${buildJsonArray(passengers)}
+    select * from rows from (
+      unnest(${passengers.map(({ id }) => id)}::uuid[]),
+      unnest(${passengers.map(({ voyageId }) => voyageId)}::uuid[]),
+      unnest(${passengers.map(({ updatedAt }) => updatedAt)}::timestamptz[]),
+      unnest(${passengers.map(({ deleted }) => deleted)}::boolean[]),
+      unnest(${passengers.map(({ deleted, bookingCode }) => (deleted ? null : bookingCode))}::text[]),
+      ${buildJsonColumn(passengers)}
     )
     on conflict (voyage_id, id) do update
     set updated_at = excluded.updated_at,
@@ -72,7 +73,10 @@ function buildSearchEntryUpsert(passengers: Passenger[]): SqlFragment {
 function buildChildInsert(table: PassengerChildTable, records: { passengerId: string }[]): SqlFragment {
   return sql`
     insert into ${sql.table(table)} (passenger_id, record)
-    select * from unnest(${records.map(({ passengerId }) => passengerId)}::uuid[], ${buildJsonArray(records)})
+    select * from rows from (
+      unnest(${records.map(({ passengerId }) => passengerId)}::uuid[]),
+      ${buildJsonColumn(records)}
+    )
   `;
 }
 

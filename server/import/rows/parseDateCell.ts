@@ -2,6 +2,7 @@ import { addCalendarDays, calculateAge, type IsoDate } from "@/domain/dates";
 import { listDateReadings } from "@/domain/parseTypedDate";
 import { isFutureBirthDate } from "@/domain/schemas/passenger";
 import type { DateOrder } from "@/domain/schemas/passengerImport";
+import { isoDateSchema } from "@/domain/schemas/primitives";
 import type { CellResult } from "@/server/import/types";
 
 export type DateField = "birthDate" | "docExpiry";
@@ -68,10 +69,17 @@ function splitDate(text: string, dateOrder: DateOrder): DateParts | null {
     : { day: first, month: second, year: third };
 }
 
+/** Only a month name needs `listDateReadings`, which is slower because it tries every order. */
+function buildDate({ year, month, day }: DateParts): IsoDate | null {
+  const text = `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+  const date = LETTER_PATTERN.test(month) ? listDateReadings(text)[0] : isoDateSchema.safeParse(text).data;
+  return date ?? null;
+}
+
 /** A two-digit year gets the latest century in which a birth is past, or an expiry is within 30 years. */
 function toIsoDate({ year, month, day }: DateParts, field: DateField, today: IsoDate): IsoDate | null {
   const readInYear = (fullYear: number | string): IsoDate | null =>
-    listDateReadings(`${fullYear}-${month}-${day}`)[0] ?? null;
+    buildDate({ year: String(fullYear), month, day });
   if (day.length > 2) {
     return null;
   }
