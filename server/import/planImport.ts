@@ -4,6 +4,7 @@ import type { ImportRow } from "@/domain/schemas/passengerImport";
 import type { PassengerPayload } from "@/domain/schemas/pendingChange";
 import { getMissingFields } from "@/domain/status/requiredFields";
 import { BookingCodeAllocator } from "@/server/import/matching/BookingCodeAllocator";
+import { derivePassengerId } from "@/server/import/matching/identity";
 import { type MatchedRow, matchRows } from "@/server/import/matching/matchRows";
 import { PASSENGER_FIELDS, planUpdate } from "@/server/import/matching/planUpdate";
 import type { Exclusion, ParsedRow } from "@/server/import/types";
@@ -29,7 +30,7 @@ function planExcludedRow(
   };
 }
 
-function planNewRow(row: MatchedRow, allocator: BookingCodeAllocator): RowPlan {
+function planNewRow(voyageId: string, row: MatchedRow, allocator: BookingCodeAllocator): RowPlan {
   const fields = { ...row.fields, bookingCode: allocator.allocateCode(row.fields.bookingCode) };
   return {
     row: {
@@ -40,7 +41,11 @@ function planNewRow(row: MatchedRow, allocator: BookingCodeAllocator): RowPlan {
       previousValues: [],
       validationErrors: row.validationErrors,
     },
-    write: { entityId: row.derivedId, baseVersion: 0, payload: { action: "create", fields } },
+    write: {
+      entityId: derivePassengerId(voyageId, row.identity),
+      baseVersion: 0,
+      payload: { action: "create", fields },
+    },
   };
 }
 
@@ -85,7 +90,7 @@ export function planImport(
     compact(acceptedRows.map(({ fields }) => fields.bookingCode))
   );
   const acceptedPlans = acceptedRows.map((row) =>
-    row.match ? planMatchedRow(row, row.match, allocator) : planNewRow(row, allocator)
+    row.match ? planMatchedRow(row, row.match, allocator) : planNewRow(voyageId, row, allocator)
   );
   const excludedPlans = [...invalidRows, ...matchedRows].flatMap((row) =>
     row.exclusion ? [planExcludedRow(row, row.exclusion)] : []

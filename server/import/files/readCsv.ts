@@ -1,3 +1,4 @@
+import { isUtf8 } from "node:buffer";
 import chardet from "chardet";
 import { maxBy } from "es-toolkit";
 import iconv from "iconv-lite";
@@ -13,15 +14,19 @@ const OTHER_FORMAT_PATTERN = /\0|^\s*(?:<[a-z?!]|\{|\[\s*\{)/i;
 const LINE_ENDING_PATTERN = /\r{1,2}\n|\r/g;
 const NON_EMPTY_LINE_PATTERN = /\w.*/g;
 
+/** @throws {ApiError} If `bytes` are not Unicode, and may be in another encoding than Windows-1252. */
 function decodeText(bytes: Buffer): string {
-  try {
-    return iconv.decode(bytes, chardet.detect(bytes) as string);
-  } catch {
-    throw new ApiError(
-      "unsupportedFile",
-      "The file’s text can’t be read. Save the list as XLSX or CSV UTF-8."
-    );
+  // ASCII text in UTF-16 is also valid UTF-8, but contains null bytes.
+  const encoding = isUtf8(bytes) && !bytes.includes(0) ? "UTF-8" : (chardet.detect(bytes) ?? "");
+  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
+  // chardet tells other encodings apart by language, so it reads Sørensen among Polish names as Sřrensen.
+  if (text !== null && (encoding.startsWith("UTF") || text === iconv.decode(bytes, "windows-1252"))) {
+    return text;
   }
+  throw new ApiError(
+    "unsupportedFile",
+    "The file’s accented letters can’t be read reliably. Save the list as XLSX or CSV UTF-8."
+  );
 }
 
 /** Chooses by the header, because title rows mislead a guess from the number of cells. */

@@ -27,6 +27,8 @@ export const listBirthDateKeys: ListKeys = ({ fullName, birthDate }) =>
   birthDate ? [`${fullName} ${birthDate}`] : [];
 export const listBookingKeys: ListKeys = ({ fullName, bookingCodes }) =>
   bookingCodes.map((bookingCode) => `${fullName} ${bookingCode}`);
+export const listBookingBirthDateKeys: ListKeys = ({ birthDate, bookingCodes }) =>
+  birthDate ? bookingCodes.map((bookingCode) => `${birthDate} ${bookingCode}`) : [];
 
 /** Returns what a spreadsheet makes of `text` when it takes it for a number. */
 export function removeLeadingZeros(text: string): string {

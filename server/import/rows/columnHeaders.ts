@@ -44,8 +44,13 @@ const HEADER_PATTERNS = Object.entries(HEADER_SPELLINGS).map(([kind, spellings])
 
 /** The box number of a form, as in "5. Family name", and a remark in brackets. */
 const DECORATION_PATTERN = /^[\d.\s]+|\([^)]*\)|\[[^\]]*\]/g;
+/** A remark that names another document or person, as in "Expiry date (visa)". */
+const OTHER_SUBJECT_PATTERN = /[([](?:visa|esta|insurance|credit card|emergency|next of kin|guardian)\b/i;
 
 export function findColumnKind(header: string): ColumnKind | null {
+  if (OTHER_SUBJECT_PATTERN.test(header)) {
+    return null;
+  }
   const token = toPlainToken(header.slice(0, MAX_QUOTED_TEXT_LENGTH).replace(DECORATION_PATTERN, ""));
   return HEADER_PATTERNS.find(({ pattern }) => pattern.test(token))?.kind ?? null;
 }

@@ -11,10 +11,11 @@ const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(\d.*)$/;
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const TYPOGRAPHIC_APOSTROPHE_PATTERN = /[‘’]/g;
 const DASH_PATTERN = /\p{Dash}/gu;
-const MISSING_VALUE_PATTERN = /^(?:[-?.]+|#?N\/A|n\/a|NULL|null|NaN|\\N)$/;
+const MISSING_VALUE_PATTERN = /^(?:[-?.]+|#?N\/A|n\/a|NULL|null|NaN|\\N|TB[ACD])$/;
 /** Not applied to names, because Null and None are surnames. */
 const PLACEHOLDER_PATTERN = /^(?:null|none|nil|nan|unknown|pending|missing|n\/a|n\.a\.|tb[acd])$/i;
 const FORMULA_ERROR_PATTERN = /^(?:#[A-Z/0]+[!?]|#{3,})$/;
+const DITTO_PATTERN = /^(?:-?["“”„〃]-?|''|ditto|same as above)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+E\+?|E\+)\d+$/i;
 const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 const GROUPED_NUMBER_PATTERN = /^\d{1,3}(?:[,. ']\d{3})+$/;
@@ -87,6 +88,9 @@ export function parseCell(cell: string, kind: ColumnKind, { dateFormat, today }:
       value: null,
       error: { code: "formulaError", message: "It is a spreadsheet error, not a value." },
     };
+  }
+  if (DITTO_PATTERN.test(text)) {
+    return { value: null, error: { code: "dittoMark", message: "Repeat the value from the row above." } };
   }
   switch (kind) {
     case "birthDate":

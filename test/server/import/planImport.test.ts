@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { generateBookingCode } from "@/domain/bookingCodes";
+import { buildRowIdentity, derivePassengerId } from "@/server/import/matching/identity";
 import { planImport } from "@/server/import/planImport";
 import {
   buildDocumentCheck,
@@ -34,6 +35,8 @@ describe("matching", () => {
     ["bookingCode with name", { docNumber: "ZZ999", birthDate: "1988-04-13" }, {}],
     ["a suffixed bookingCode with name", { docNumber: null, birthDate: null }, { bookingCode: "NF-20417-2" }],
     ["a transliterated name", { surname: "AAKESSON", docNumber: null, bookingCode: null }, {}],
+    ["bookingCode with birthDate after a change of surname", { surname: "Berg", docNumber: null }, {}],
+    ["docNumber after a change of first name", { givenNames: "Maria" }, {}],
     ["fewer given names", { givenNames: "Maja", docNumber: null }, {}],
     ["name alone", {}, { ...NO_IDENTIFIERS, bookingCode: generateBookingCode(randomBytes) }],
   ])("finds the passenger by %s", (_, rowFields, storedFields) => {
@@ -80,6 +83,46 @@ describe("matching", () => {
     ]);
   });
 
+  it("keeps the names of twins whose document numbers were swapped", () => {
+    const ida = { givenNames: "Ida", docNumber: "B2", bookingCode: "A" };
+    const tuva = { givenNames: "Tuva", docNumber: "A1", bookingCode: "B" };
+
+    const [row] = planRows(
+      [
+        { ...ida, docNumber: "A1" },
+        { ...tuva, docNumber: "B2" },
+      ],
+      [ida, tuva]
+    );
+
+    expect(row.previousValues).toEqual([{ field: "docNumber", value: "B2" }]);
+  });
+
+  it.each([{ docNumber: null }, { docNumber: null, birthDate: null }])(
+    "finds a renamed passenger who was first imported with %j",
+    (blankFields) => {
+      const firstRow = buildPassengerFields({ givenNames: "Bob", ...blankFields });
+      const id = derivePassengerId(buildVoyage().id, buildRowIdentity(firstRow));
+      const fieldVersions = { givenNames: { version: 2, deviceId: "device-a" } };
+
+      const [row] = planRows(
+        [{ givenNames: "Bob", docNumber: "A1" }],
+        [{ ...blankFields, id, givenNames: "Robert", fieldVersions }]
+      );
+
+      expect(row).toMatchObject({ outcome: "updated", fields: { givenNames: "Robert", docNumber: "A1" } });
+    }
+  );
+
+  it.each([
+    ["a child with a stored parent's name", { docNumber: "ZZ999", birthDate: "2015-04-20" }],
+    ["a stored passenger's twin", { givenNames: "Tuva", docNumber: null }],
+  ])("creates %s with a warning", (_, rowFields) => {
+    const [row] = planRows([rowFields], [{}]);
+
+    expect(row).toMatchObject({ outcome: "created", validationErrors: [{ code: "possibleDuplicate" }] });
+  });
+
   it("rejects a row that fits several passengers", () => {
     const [row] = planRows(
       [{ docNumber: null, bookingCode: null }],
@@ -100,6 +143,12 @@ describe("matching", () => {
 
   it("rejects a row with the docNumber of another person", () => {
     const [row] = planRows([{ ...NILS, docNumber: "ZZ999" }], [{ docNumber: "ZZ999" }]);
+
+    expect(row).toMatchObject({ outcome: "rejected", validationErrors: [{ code: "docNumberTaken" }] });
+  });
+
+  it("rejects an update to the docNumber of another passenger", () => {
+    const [row] = planRows([{ docNumber: NILS.docNumber }], [{}, { ...NILS, bookingCode: "B" }]);
 
     expect(row).toMatchObject({ outcome: "rejected", validationErrors: [{ code: "docNumberTaken" }] });
   });

@@ -8,6 +8,7 @@ const CLEAN_TEXT = readFileSync("test/fixtures/import/clean.csv", "utf8");
 it.each([
   ["UTF-16 LE", iconv.encode(CLEAN_TEXT, "utf16le", { addBOM: true })],
   ["UTF-16 BE", iconv.encode(CLEAN_TEXT, "utf16be", { addBOM: true })],
+  ["UTF-16 without a byte order mark", iconv.encode(CLEAN_TEXT, "utf16le")],
   ["Windows-1252", iconv.encode(CLEAN_TEXT, "windows-1252")],
   ["decomposed accents", CLEAN_TEXT.normalize("NFD")],
   ["typographic punctuation", CLEAN_TEXT.replace("'", "’").replaceAll("-", "–")],
@@ -23,6 +24,13 @@ it.each([
   const { rows } = await parseFile(Buffer.from(contents));
 
   expect(rows.map(({ fields }) => fields)).toMatchObject(expectedPassengers);
+});
+
+it("rejects accented letters whose encoding is uncertain", async () => {
+  const text =
+    "Surname;First\nSørensen;Bjørn\nKowalski;Przemyslaw\nNowak;Stanislaw\nWisniewski;Zbigniew\nKaminski;Wojciech";
+
+  await expect(parseFile(iconv.encode(text, "windows-1252"))).rejects.toThrow("accented letters");
 });
 
 it("numbers rows as a spreadsheet does", async () => {

@@ -28,6 +28,8 @@ it.each([
   "Country",
   "Passport issue date",
   "Visa expiry",
+  "Expiry date (visa)",
+  "Name (emergency contact)",
   "No.",
   "",
 ])("ignores %j", (header) => {

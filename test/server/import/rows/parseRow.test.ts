@@ -31,6 +31,8 @@ it.each([
   ["2 passengers", "skipped", "notPassenger"],
   ["Deck 8;;;;", "skipped", "notPassenger"],
   ["19. Date and signature by master, authorized agent or officer", "skipped", "notPassenger"],
+  ["TBA;TBA;;;8042", "rejected", "missingName"],
+  ['"""";Eva;F;1988-03-14;8042', "rejected", "invalidName"],
   [";;F;1988-03-14;8042", "rejected", "missingName"],
   ["M\ufffdller;Eva;F;1988-03-14;8042", "rejected", "invalidName"],
   ["Berg;Eva;F;1988-03-14;80;42", "rejected", "misalignedCells"],
