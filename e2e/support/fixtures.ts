@@ -1,11 +1,10 @@
 import { type Browser, test as baseTest, expect } from "@playwright/test";
-import express, { type RequestHandler } from "express";
+import type { RequestHandler } from "express";
 import { SIMULATION_ITEM } from "@/dev/simulation";
 import { TEST_LOGINS } from "@/dev/testLogins";
 import type { Role } from "@/domain/schemas/staffUser";
 import { Device } from "@/e2e/support/Device";
-import { API_PATH, WEB_EXPORT_DIRECTORY } from "@/e2e/support/settings";
-import { startHttpServer } from "@/server/http/startHttpServer";
+import { serveWebApp } from "@/e2e/support/serveWebApp";
 import { startTestApi, type TestApi, type TestApiOptions } from "@/test/support/api/startTestApi";
 
 /** Chromium logs each failed request, and the dev entry logs each simulated storage fault. */
@@ -52,11 +51,7 @@ export const test = baseTest.extend<Fixtures>({
   apiHandler: ({ api }, provide) => provide(api.app),
 
   appUrl: async ({ apiHandler }, provide) => {
-    const app = express()
-      .use(API_PATH, apiHandler)
-      .use(express.static(WEB_EXPORT_DIRECTORY))
-      .use((_request, response) => response.sendFile("index.html", { root: WEB_EXPORT_DIRECTORY }));
-    const server = await startHttpServer(app, { host: "127.0.0.1", port: 0 });
+    const server = await serveWebApp(apiHandler);
     await provide(server.url);
     await server.close(0);
   },
