@@ -3,6 +3,9 @@ import { range } from "es-toolkit";
 import { test } from "@/e2e/support/fixtures";
 import { VIEWPORTS } from "@/e2e/support/settings";
 
+/** react-native-web reads the scroll offset again 100 ms after scrolling ends, and a hidden list reports 0. */
+const SCROLL_END_DELAY_MS = 300;
+
 test("each kind of field opens focused in the visible part of the form", async ({ api, launchDevice }) => {
   const voyage = await api.addVoyage();
   await api.addPassenger(voyage.id, { sex: null, nationality: null, docNumber: null, docExpiry: null });
@@ -23,26 +26,27 @@ test("each kind of field opens focused in the visible part of the form", async (
 
 test("saving returns to the same position in the list", async ({ api, launchDevice }) => {
   const voyage = await api.addVoyage();
-  for (const number of range(10, 100)) {
+  for (const number of range(100, 220)) {
     await api.addPassenger(voyage.id, { givenNames: "Ada", surname: `Berg ${number}`, placeOfBirth: null });
   }
   const device = await launchDevice("supervisor");
   await device.openRow(voyage.name);
-  await device.pressButton("90 missing data");
-  const previousName = device.getText("Berg 79, Ada");
-  const fieldButton = device.getButton("Place of birth: add for Ada Berg 80");
+  await device.pressButton("120 missing data");
+  const previousName = device.getText("Berg 199, Ada");
+  const fieldButton = device.getButton("Place of birth: add for Ada Berg 200");
   await device.page.getByTestId("missing-data-list").hover();
   await expect(async () => {
     await device.page.mouse.wheel(0, 200);
-    await expect(device.getText("Berg 81, Ada")).toBeInViewport({ timeout: 100 });
+    await expect(device.getText("Berg 201, Ada")).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
+  await device.page.waitForTimeout(SCROLL_END_DELAY_MS);
   const position = await previousName.boundingBox();
 
   await fieldButton.click();
   await device.getField("Place of birth").fill("Oslo");
   await device.pressButton(/^Save/);
 
-  await expect(device.getText("89 passengers · 89 fields")).toBeVisible();
+  await expect(device.getText("119 passengers · 119 fields")).toBeVisible();
   await expect(fieldButton).toBeHidden();
   await expect.poll(() => previousName.boundingBox()).toEqual(position);
 });
