@@ -1,3 +1,4 @@
+import { noop, withTimeout } from "es-toolkit";
 import type { PdfFile, PdfTools } from "@/adapters/interfaces/pdfTools";
 import type { Services } from "@/commands/createServices";
 import { getQueueCounts } from "@/database/changeQueue";
@@ -10,6 +11,9 @@ import { ChangeRejectedError } from "@/domain/schemas/rejection";
 import { buildPassengerReport } from "@/reports/buildPassengerReport";
 import { buildVoyageReport } from "@/reports/buildVoyageReport";
 import type { PassengerReportData, Report, VoyageReportData } from "@/reports/types";
+
+/** expo-print never settles if the system terminates its web view. */
+const PDF_TIMEOUT_MS = 180_000;
 
 export type ReportRequest = { kind: "voyage"; voyageId: string } | { kind: "passenger"; passengerId: string };
 
@@ -49,7 +53,10 @@ export function buildReport(
   });
 }
 
-/** Printing cannot be cancelled and can outlast a sign-out, so the file is deleted if `signal` aborted meanwhile. */
+/**
+ * Printing cannot be cancelled and can outlast a sign-out, so a file that is finished after
+ * `signal` aborted or after `PDF_TIMEOUT_MS` is deleted.
+ */
 export async function createReportPdf(
   services: Services,
   pdfTools: PdfTools,
@@ -57,9 +64,15 @@ export async function createReportPdf(
   signal: AbortSignal
 ): Promise<PdfFile> {
   const { html, fileName } = await buildReport(services, request);
-  const pdfFile = await pdfTools.createPdf(html, fileName);
-  if (signal.aborted) {
-    pdfTools.deletePdf(pdfFile);
+  const pdfPromise = pdfTools.createPdf(html, fileName);
+  try {
+    const pdfFile = await withTimeout(() => pdfPromise, PDF_TIMEOUT_MS);
+    if (signal.aborted) {
+      throw new Error("signal aborted before createPdf finished");
+    }
+    return pdfFile;
+  } catch (error) {
+    pdfPromise.then((pdfFile) => pdfTools.deletePdf(pdfFile)).catch(noop);
+    throw error;
   }
-  return pdfFile;
 }

@@ -1,13 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { withTimeout } from "es-toolkit";
 import { useEffect, useId, useState } from "react";
 import type { PdfFile } from "@/adapters/interfaces/pdfTools";
 import { createReportPdf, type ReportRequest } from "@/commands/reportCommands";
 import { isExpectedError } from "@/hooks/describeError";
 import { useAdapters, useServices } from "@/hooks/useServices";
-
-/** expo-print never settles if the system terminates its web view. */
-const PDF_TIMEOUT_MS = 180_000;
 
 interface ReportPdf {
   /** `undefined` while the file is being created, and after a failure. */
@@ -26,8 +22,7 @@ export function useReportPdf(request: ReportRequest): ReportPdf {
   const [viewerError, setViewerError] = useState<unknown>(null);
   const query = useQuery({
     queryKey: ["reportPdf", request, instanceId, retryCount],
-    queryFn: ({ signal }) =>
-      withTimeout(() => createReportPdf(services, pdfTools, request, signal), PDF_TIMEOUT_MS),
+    queryFn: ({ signal }) => createReportPdf(services, pdfTools, request, signal),
     staleTime: Number.POSITIVE_INFINITY,
   });
   const error = query.error ?? viewerError;

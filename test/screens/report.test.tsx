@@ -163,6 +163,17 @@ describe("failures", () => {
     expect(await screen.findByText("The PDF could not be made")).toBeVisible();
   });
 
+  it("deletes a file that is finished after the timeout", async () => {
+    const { pdfTools } = await renderReport();
+    const pdfFile = { uri: "file:///late.pdf", fileName: "late.pdf" };
+    pdfTools.createPdf.mockReturnValue(new Promise((resolve) => setTimeout(resolve, 200_000, pdfFile)));
+    await pressButton("Voyage report");
+
+    await act(() => jest.advanceTimersByTimeAsync(200_000));
+
+    expect(pdfTools.deletePdf).toHaveBeenCalledWith(pdfFile);
+  });
+
   it("shows an alert if sharing fails", async () => {
     const { pdfTools, adapters } = await renderReport();
     pdfTools.sharePdf.mockRejectedValue(new Error("No activity"));
