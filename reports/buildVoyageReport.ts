@@ -1,5 +1,4 @@
 import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
-import { memoize } from "es-toolkit";
 import type { Tone } from "@/constants/colors";
 import { STATUS_COLOR_LABELS } from "@/constants/labels";
 import { statusSchema } from "@/domain/schemas/status";
@@ -20,6 +19,8 @@ import type { Report, ReportMetadata, VoyageReportData, VoyageReportEntry } from
 
 const DOCUMENT_TYPE = "Boarding report";
 const TILE = { width: 133, height: 63, padding: 8 };
+
+type NumberedEntry = VoyageReportEntry & { rowNumber: number };
 
 function renderCountTile(count: number, label: Paragraph, tone: Tone): Html {
   const { content } = buildTextBlock([{ text: formatCount(count), variant: "title" }, label]);
@@ -50,35 +51,47 @@ function buildExceptionSection({ counts, entries }: VoyageReportData): Section {
   );
 }
 
-function listColumns(createdAt: Date): Column<VoyageReportEntry>[] {
-  // Many check-ins share a minute, and date-fns parses its pattern on each call.
-  const formatMinute = memoize((timestamp: string) => formatCheckInTime(timestamp, createdAt), {
-    getCacheKey: (timestamp) => millisecondsToMinutes(Date.parse(timestamp)),
-  });
+function listColumns(createdAt: Date): Column<NumberedEntry>[] {
   return [
     {
       label: "No.",
       width: 40,
-      getParagraphs: (_entry, index) => [{ text: `${index + 1}`, variant: "caption" }],
+      getParagraphs: ({ rowNumber }) => [{ text: `${rowNumber}`, variant: "caption" }],
     },
     {
       label: "Status",
       width: 70,
       getParagraphs: ({ status }) => [{ text: STATUS_COLOR_LABELS[status], variant: "strong", status }],
+      getCacheKey: ({ status }) => status,
     },
     { label: "Guest", width: 161, getParagraphs: (entry) => [{ text: formatListName(entry) }] },
-    { label: "Cabin", width: 50, getParagraphs: ({ cabin }) => [{ text: cabin ?? NO_VALUE }] },
+    {
+      label: "Cabin",
+      width: 50,
+      getParagraphs: ({ cabin }) => [{ text: cabin ?? NO_VALUE }],
+      getCacheKey: ({ cabin }) => cabin,
+    },
     {
       label: "Nationality",
       width: 73,
       getParagraphs: ({ nationality }) => [{ text: nationality ?? NO_VALUE }],
+      getCacheKey: ({ nationality }) => nationality,
     },
     {
       label: "Checked in",
       width: 84,
-      getParagraphs: ({ checkedInAt }) => [{ text: checkedInAt ? formatMinute(checkedInAt) : NO_VALUE }],
+      getParagraphs: ({ checkedInAt }) => [
+        { text: checkedInAt ? formatCheckInTime(checkedInAt, createdAt) : NO_VALUE },
+      ],
+      getCacheKey: ({ checkedInAt }) => checkedInAt && millisecondsToMinutes(Date.parse(checkedInAt)),
     },
-    { label: "Open reasons", width: 219, getParagraphs: (entry) => describeStatusReasons(entry, "caption") },
+    {
+      label: "Open reasons",
+      width: 219,
+      getParagraphs: (entry) => describeStatusReasons(entry, "caption"),
+      getCacheKey: ({ checkedIn, status, statusReasons, override, overrideReason }) =>
+        `${checkedIn} ${status} ${statusReasons} ${override} ${overrideReason}`,
+    },
   ];
 }
 
@@ -92,7 +105,7 @@ export function buildVoyageReport(data: VoyageReportData, metadata: ReportMetada
     buildExceptionSection(data),
     buildTableSection({
       columns: listColumns(createdAt),
-      rows: entries,
+      rows: entries.map((entry, index) => ({ rowNumber: index + 1, ...entry })),
       emptyText: "This voyage has no passengers yet.",
       isHighlighted: (entry) => needsReview(entry) || isOverridden(entry),
     }),

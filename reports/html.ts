@@ -21,7 +21,11 @@ function serializeValue(value: HtmlValue): string {
   if (value instanceof Html) {
     return value.toString();
   }
-  return Array.isArray(value) ? value.map(serializeValue).join("") : escapeHtml(String(value ?? ""));
+  if (Array.isArray(value)) {
+    // `join` would copy the whole markup again at each level of nesting.
+    return value.reduce((markup, item) => markup + serializeValue(item), "");
+  }
+  return escapeHtml(String(value ?? ""));
 }
 
 /** Escapes every interpolated value that is not itself a result of `html`. Attribute values must be quoted. */

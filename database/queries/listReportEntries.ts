@@ -1,43 +1,34 @@
+import { zipObject } from "es-toolkit";
 import { sql } from "@/database/kysely";
 import type { Connection } from "@/database/schema";
 import type { Passenger } from "@/domain/schemas/passenger";
 
-const ENTRY_COLUMNS = ["givenNames", "surname", "cabin", "status", "override", "checkedIn"] as const;
+const ENTRY_FIELDS = [
+  "givenNames",
+  "surname",
+  "cabin",
+  "nationality",
+  "status",
+  "statusReasons",
+  "override",
+  "overrideReason",
+  "checkedIn",
+  "checkedInAt",
+] as const;
 
-type ReportEntry = Pick<
-  Passenger,
-  (typeof ENTRY_COLUMNS)[number] | "nationality" | "checkedInAt" | "overrideReason" | "statusReasons"
->;
+type ReportEntry = Pick<Passenger, (typeof ENTRY_FIELDS)[number]>;
 
 /** Returns every passenger of the manifest, in its order. */
 export async function listReportEntries(connection: Connection, voyageId: string): Promise<ReportEntry[]> {
+  const jsonPaths = sql.join(ENTRY_FIELDS.map((field) => `$.${field}`));
   const rows = await connection
     .selectFrom("manifestEntries")
     .innerJoin("passengers", "passengers.id", "manifestEntries.passengerId")
-    .select(ENTRY_COLUMNS)
-    // One call for all paths, so that SQLite reads each record once.
-    .select(
-      sql<string>`json_extract(json, '$.nationality', '$.checkedInAt', '$.overrideReason', '$.statusReasons')`.as(
-        "valuesJson"
-      )
-    )
+    // One JSON array for all fields, because each column is a separate transfer from SQLite.
+    .select(sql<string>`json_extract(json, ${jsonPaths})`.as("valuesJson"))
     .where("manifestEntries.voyageId", "=", voyageId)
     .orderBy("sortKey")
     .orderBy("passengerId")
     .execute();
-  return rows.map(({ givenNames, surname, cabin, status, override, checkedIn, valuesJson }) => {
-    const [nationality, checkedInAt, overrideReason, statusReasons] = JSON.parse(valuesJson);
-    return {
-      givenNames,
-      surname,
-      cabin,
-      nationality,
-      status,
-      statusReasons,
-      override,
-      overrideReason,
-      checkedIn: checkedIn === 1,
-      checkedInAt,
-    };
-  });
+  return rows.map(({ valuesJson }) => zipObject(ENTRY_FIELDS, JSON.parse(valuesJson)) as ReportEntry);
 }

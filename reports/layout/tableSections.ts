@@ -10,7 +10,9 @@ export interface Column<Row> {
   label: string;
   /** The widths of a table's columns add up to `CONTENT_WIDTH`. */
   width: number;
-  getParagraphs(row: Row, rowIndex: number): Paragraph[];
+  getParagraphs(row: Row): Paragraph[];
+  /** Rows with equal keys share one rendered cell, so the key must cover every input of `getParagraphs`. */
+  getCacheKey?(row: Row): string | number | null;
 }
 
 interface Table<Row> {
@@ -27,23 +29,23 @@ export interface Field {
   value: Paragraph;
 }
 
+function buildCellBlock(paragraphs: Paragraph[], width: number): Block {
+  const { content, height } = buildTextBlock(paragraphs, width);
+  return { content: html`<td>${content}</td>`, height };
+}
+
 function buildRowBlock(cells: Block[], className = ""): Block {
   return {
-    content: html`<tr class="${className}">${cells.map(({ content }) => html`<td>${content}</td>`)}</tr>`,
+    content: html`<tr class="${className}">${cells.map(({ content }) => content)}</tr>`,
     height: Math.max(...cells.map(({ height }) => height)) + 2 * CELL_PADDING.vertical + ROW_BORDER_WIDTH,
   };
 }
 
-/** Most columns have few distinct values, so each value is measured and rendered once. */
-function createCellBuilder<Row>({
-  width,
-  getParagraphs,
-}: Column<Row>): (row: Row, rowIndex: number) => Block {
-  const buildCell = memoize((paragraphs: Paragraph[]) => buildTextBlock(paragraphs, width), {
-    getCacheKey: (paragraphs) =>
-      paragraphs.map(({ variant, status, text }) => `${variant} ${status} ${text}`).join("\n"),
-  });
-  return (row, rowIndex) => buildCell(getParagraphs(row, rowIndex));
+function createCellBuilder<Row>({ width, getParagraphs, getCacheKey }: Column<Row>): (row: Row) => Block {
+  function buildCell(row: Row): Block {
+    return buildCellBlock(getParagraphs(row), width);
+  }
+  return getCacheKey ? memoize(buildCell, { getCacheKey }) : buildCell;
 }
 
 /** Returns a section that repeats the title and the column labels on each page. */
@@ -56,12 +58,12 @@ export function buildTableSection<Row>({
 }: Table<Row>): Section {
   const heading = buildHeadingBlock(title);
   const headerRow = buildRowBlock(
-    columns.map(({ label, width }) => buildTextBlock([{ text: label, variant: "label" }], width))
+    columns.map(({ label, width }) => buildCellBlock([{ text: label, variant: "label" }], width))
   );
   const cellBuilders = columns.map(createCellBuilder);
-  const rowBlocks = rows.map((row, rowIndex) =>
+  const rowBlocks = rows.map((row) =>
     buildRowBlock(
-      cellBuilders.map((buildCell) => buildCell(row, rowIndex)),
+      cellBuilders.map((buildCell) => buildCell(row)),
       isHighlighted?.(row) ? "highlighted" : ""
     )
   );
@@ -86,7 +88,7 @@ export function buildTableSection<Row>({
 export function buildFieldSection(fields: Field[], title?: string): Section {
   const heading = buildHeadingBlock(title);
   const cells = fields.map(({ label, value }) =>
-    buildTextBlock([{ text: label, variant: "label" }, value], CONTENT_WIDTH / FIELD_COLUMN_COUNT)
+    buildCellBlock([{ text: label, variant: "label" }, value], CONTENT_WIDTH / FIELD_COLUMN_COUNT)
   );
   return {
     blocks: chunk(cells, FIELD_COLUMN_COUNT).map((rowCells) => buildRowBlock(rowCells)),

@@ -63,6 +63,27 @@ it.each([
 });
 
 it.each([
+  [{ status: "amber" }, "2 Amber"],
+  [{ cabin: "7114" }, "7114"],
+  [{ nationality: "NOR" }, "NOR"],
+  [{ checkedInAt: new Date("2027-06-03T12:05:00").toISOString() }, "3 Jun 12:05"],
+  [{ checkedIn: false }, "12:04 OVERRIDE"],
+  [{ status: "green" }, "12:04 Passport not checked"],
+  [{ statusReasons: ["documentMismatch"] }, "Passport does not match"],
+  [{ override: "none" }, "NEEDS REVIEW Passport not checked"],
+  [{ overrideReason: "No visa" }, "“No visa”"],
+])("does not reuse the cell of a row that differs only by %j", (overrides, expected) => {
+  const entry = buildPassenger({
+    ...CHECKED_IN,
+    status: "red",
+    override: "red",
+    overrideReason: "Police hold",
+  });
+
+  expect(getReportText(buildHtml({ entries: [entry, { ...entry, ...overrides }] }))).toContain(expected);
+});
+
+it.each([
   [{ status: "red", override: "red" }, true],
   [{ status: "amber", checkedIn: true }, true],
   [{ status: "red", override: "green" }, false],
