@@ -1,17 +1,17 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { FilterCaption } from "@/components/manifest/FilterCaption";
 import { NoMatchState } from "@/components/manifest/NoMatchState";
 import { PartialDownloadBanner } from "@/components/manifest/PartialDownloadBanner";
+import { RowSeparator } from "@/components/manifest/RowSeparator";
 import { PassengerRow } from "@/components/PassengerRow";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { getPassengerPath } from "@/constants/routes";
 import type { ManifestCriteria, ManifestEntry } from "@/database/queries/manifest";
 import type { VoyageDetails } from "@/database/queries/voyages";
 import { useManifestEntries } from "@/hooks/useManifestEntries";
-import { useTheme } from "@/hooks/useTheme";
 
 interface Props {
   details: VoyageDetails;
@@ -28,10 +28,6 @@ function openPassenger({ passengerId, voyageId }: ManifestEntry): void {
 /** FlashList renders a row again only if its entry or this function changes identity. */
 function renderEntry({ item }: { item: ManifestEntry }): ReactElement {
   return <PassengerRow entry={item} onPress={openPassenger} style={styles.row} />;
-}
-
-function RowSeparator(): ReactNode {
-  return <View style={[styles.separator, { backgroundColor: useTheme().colors.border }]} />;
 }
 
 export function ManifestList({ details, criteria, isFiltered, isKeyboardVisible }: Props): ReactNode {
@@ -80,5 +76,4 @@ export function ManifestList({ details, criteria, isFiltered, isKeyboardVisible 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SCREEN_MARGIN },
-  separator: { height: 1, marginHorizontal: SCREEN_MARGIN },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchInput } from "@/components/form/SearchInput";
+import { RowSeparator } from "@/components/manifest/RowSeparator";
 import { PassengerRow } from "@/components/PassengerRow";
 import { Section } from "@/components/Section";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
@@ -13,15 +14,10 @@ import type { VoyageDetails } from "@/database/queries/voyages";
 import { EMPTY_MANIFEST_FILTER } from "@/domain/manifestFilter";
 import { MAX_SEARCH_QUERY_LENGTH } from "@/domain/search/parseSearchQuery";
 import { useManifestEntries } from "@/hooks/useManifestEntries";
-import { useTheme } from "@/hooks/useTheme";
 
 interface Props {
   details: VoyageDetails;
   onSelect: (passengerId: string) => void;
-}
-
-function RowSeparator(): ReactNode {
-  return <View style={[styles.separator, { backgroundColor: useTheme().colors.border }]} />;
 }
 
 export function PassengerPicker({ details, onSelect }: Props): ReactNode {
@@ -96,5 +92,4 @@ export function PassengerPicker({ details, onSelect }: Props): ReactNode {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
   row: { paddingHorizontal: SCREEN_MARGIN },
-  separator: { height: 1, marginHorizontal: SCREEN_MARGIN },
 });
