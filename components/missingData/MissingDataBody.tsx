@@ -1,6 +1,7 @@
+import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -56,8 +57,7 @@ export function MissingDataBody({ result, selectField, loadNextPage }: Props): R
           <Button label="Show all missing data" onPress={() => selectField(null)} />
         </EmptyState>
       ) : (
-        // FlashList loses its scroll offset if it measures its rows while the screen is hidden behind the form.
-        <FlatList
+        <FlashList
           // Each filter starts at its first card.
           key={selectedField}
           testID="missing-data-list"
@@ -66,6 +66,7 @@ export function MissingDataBody({ result, selectField, loadNextPage }: Props): R
           keyExtractor={(entry) => entry.passengerId}
           onEndReached={loadNextPage}
           onEndReachedThreshold={2}
+          maintainVisibleContentPosition={{ disabled: true }}
           style={styles.list}
           contentContainerStyle={{ paddingBottom: bottom }}
         />

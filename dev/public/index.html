@@ -16,6 +16,11 @@
     #root {
       display: flex;
     }
+    /* A covered screen keeps its layout, as on a device. With display: none, its lists read a size and offset of 0. */
+    [aria-hidden="true"][style*="display: none"] {
+      display: flex !important;
+      visibility: hidden;
+    }
     /* Devices draw no focus ring, and the app draws its own focus border. */
     input,
     textarea,

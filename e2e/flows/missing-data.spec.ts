@@ -3,9 +3,6 @@ import { range } from "es-toolkit";
 import { test } from "@/e2e/support/fixtures";
 import { VIEWPORTS } from "@/e2e/support/settings";
 
-/** react-native-web reads the scroll offset again 100 ms after scrolling ends, and a hidden list reports 0. */
-const SCROLL_END_DELAY_MS = 300;
-
 test("each kind of field opens focused in the visible part of the form", async ({ api, launchDevice }) => {
   const voyage = await api.addVoyage();
   await api.addPassenger(voyage.id, { sex: null, nationality: null, docNumber: null, docExpiry: null });
@@ -39,7 +36,7 @@ test("saving returns to the same position in the list", async ({ api, launchDevi
     await device.page.mouse.wheel(0, 200);
     await expect(device.getText("Berg 201, Ada")).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
-  await device.page.waitForTimeout(SCROLL_END_DELAY_MS);
+  await fieldButton.hover();
   const position = await previousName.boundingBox();
 
   await fieldButton.click();
