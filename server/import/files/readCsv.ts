@@ -1,33 +1,20 @@
-import { isUtf8 } from "node:buffer";
-import chardet from "chardet";
 import { maxBy } from "es-toolkit";
 import iconv from "iconv-lite";
+import { chardet } from "jschardet";
 import Papa from "papaparse";
+import { MAX_IMPORT_BYTES } from "@/domain/schemas/passengerImport";
 import { ApiError } from "@/server/http/ApiError";
 import { createTooManyRowsError, MAX_HEADER_ROW_NUMBER, MAX_ROW_NUMBER } from "@/server/import/limits";
 import { findHeader } from "@/server/import/rows/findHeader";
 import type { Sheet } from "@/server/import/types";
 
+/** With more candidates the detector guesses by language, and reads Sørensen among Polish names as Sřrensen. */
+const ENCODINGS = ["utf-8", "utf-16", "utf-16-le", "utf-16-be", "windows-1252"];
 const DELIMITERS = [",", ";", "\t", "|"] as const;
 /** Binary data, or the start of HTML, XML, JSON or RTF. */
 const OTHER_FORMAT_PATTERN = /\0|^\s*(?:<[a-z?!]|\{|\[\s*\{)/i;
 const LINE_ENDING_PATTERN = /\r{1,2}\n|\r/g;
 const NON_EMPTY_LINE_PATTERN = /\w.*/g;
-
-/** @throws {ApiError} If `bytes` are not Unicode, and may be in another encoding than Windows-1252. */
-function decodeText(bytes: Buffer): string {
-  // ASCII text in UTF-16 is also valid UTF-8, but contains null bytes.
-  const encoding = isUtf8(bytes) && !bytes.includes(0) ? "UTF-8" : (chardet.detect(bytes) ?? "");
-  const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : null;
-  // chardet tells other encodings apart by language, so it reads Sørensen among Polish names as Sřrensen.
-  if (text !== null && (encoding.startsWith("UTF") || text === iconv.decode(bytes, "windows-1252"))) {
-    return text;
-  }
-  throw new ApiError(
-    "unsupportedFile",
-    "The file’s accented letters can’t be read reliably. Save the list as XLSX or CSV UTF-8."
-  );
-}
 
 /** Chooses by the header, because title rows mislead a guess from the number of cells. */
 function selectDelimiter(text: string): string {
@@ -46,12 +33,16 @@ function hasEnclosedRows(cells: string[], delimiter: string): boolean {
 }
 
 export function readCsv(bytes: Buffer): Sheet {
-  // Decoding 10 MB takes seconds, so a file far over the limit is rejected before it.
+  // Parsing 10 MB takes seconds, so a file far over the limit is rejected before it.
   if ((bytes.toString("latin1").match(NON_EMPTY_LINE_PATTERN)?.length ?? 0) > MAX_ROW_NUMBER) {
     throw createTooManyRowsError();
   }
-  const text = decodeText(bytes).replace(LINE_ENDING_PATTERN, "\n");
-  if (OTHER_FORMAT_PATTERN.test(text)) {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: MAX_IMPORT_BYTES,
+  });
+  const text = encoding && iconv.decode(bytes, encoding).replace(LINE_ENDING_PATTERN, "\n");
+  if (text === null || OTHER_FORMAT_PATTERN.test(text)) {
     throw new ApiError(
       "unsupportedFile",
       "This file is not a spreadsheet. Save the list as XLSX or CSV UTF-8."

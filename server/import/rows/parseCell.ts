@@ -21,6 +21,8 @@ const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 const GROUPED_NUMBER_PATTERN = /^\d{1,3}(?:[,. ']\d{3})+$/;
 /** A replacement or control character, HTML, a letter saved as "?", or UTF-8 that was read as Windows-1252. */
 const GARBLED_TEXT_PATTERN = /\ufffd|(?!\s)\p{Cc}|<\/|&#?\w+;|\?\p{L}|Ã[\u00a0-\u00bf…–‰œŸ]/u;
+/** Letters of another code page, which appear as a symbol in a word, a capital inside it, or only accents. */
+const WRONG_CODE_PAGE_PATTERN = /[¡-©±-³µ¶¸¹¼-¿‚„†‡ˆ‰‹›™]\p{L}|\p{Ll}[ŒŠŸŽ]|\p{L}[ŒŠŸŽ]\p{Ll}|[À-ÿ]{5}/u;
 
 const SEXES_BY_TOKEN: Record<string, Sex> = {
   FEMALE: "F",
@@ -71,7 +73,7 @@ function parseIdentifier(text: string, field: PassengerField): CellResult {
 }
 
 function parseProperName(text: string, field: PassengerField): CellResult {
-  if (GARBLED_TEXT_PATTERN.test(text)) {
+  if (GARBLED_TEXT_PATTERN.test(text) || WRONG_CODE_PAGE_PATTERN.test(text)) {
     const message = "Some letters are garbled. Save the original list as XLSX or CSV UTF-8.";
     return { value: null, error: { code: "garbledText", message } };
   }
