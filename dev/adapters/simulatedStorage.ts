@@ -20,6 +20,8 @@ export const simulatedDatabaseFile: DatabaseFile = {
   async open() {
     throwIfFaulty("open");
     const connection = wrapSqliteDatabase(await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }));
+    // In a private browser window each write that extends a file is slow, so the pages are as large as possible.
+    await connection.execute("PRAGMA page_size = 65536", []);
     localStorage.setItem(DATABASE_MARKER_ITEM, "true");
     return {
       close: connection.close,
