@@ -1,7 +1,7 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from "expo-haptics";
 import type { HapticFeedback, Haptics } from "@/adapters/interfaces/controls";
 
-const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
+const HAPTIC_EFFECTS: Record<HapticFeedback, () => Promise<void>> = {
   selection: selectionAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
@@ -10,6 +10,6 @@ const PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
 
 export const haptics: Haptics = {
   playFeedback(feedback) {
-    PLAYERS[feedback]();
+    HAPTIC_EFFECTS[feedback]();
   },
 };

@@ -13,7 +13,7 @@ export const CAPTURE_INTERVAL_MS = 150;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 const FAILURE_DELAY_MS = 1000;
 /** Bounds the memory. `extractMrz` selects the frames that it reads. */
-const MAX_FRAME_COUNT = 10;
+const MAX_BUFFERED_FRAME_COUNT = 10;
 
 type CaptureAdapters = Pick<Adapters, "camera" | "clock">;
 export type MrzListener = (lines: readonly string[], result: MrzParseResult) => void;
@@ -33,7 +33,9 @@ export class MrzCaptureLoop {
     return this.mutex.runExclusive(async () => {
       let frames: string[][] = [];
       while (!signal.aborted) {
-        frames = [...frames, await this.captureFrameWithRetry(preview, signal)].slice(-MAX_FRAME_COUNT);
+        frames = [...frames, await this.captureFrameWithRetry(preview, signal)].slice(
+          -MAX_BUFFERED_FRAME_COUNT
+        );
         const lines = signal.aborted ? null : extractMrz(frames);
         if (lines) {
           const result = parseMrz(lines, toIsoDate(this.adapters.clock.getCurrentTime()));

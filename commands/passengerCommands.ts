@@ -3,7 +3,7 @@ import { pickBy } from "es-toolkit";
 import type { Services } from "@/commands/createServices";
 import { resubmitRejectedFields } from "@/commands/rejectedChangeCommands";
 import { type ChangeDraft, enqueueChange, submitChange, updateQueue } from "@/commands/submitChange";
-import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
+import { getPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
 import { generateBookingCode } from "@/domain/bookingCodes";
 import type { PassengerFields } from "@/domain/schemas/passenger";
 import type { PassengerPayload } from "@/domain/schemas/pendingChange";
@@ -88,11 +88,7 @@ export function checkInPassenger(
 ): Promise<"checkedIn" | "alreadyCheckedIn"> {
   const passengerId = details.passenger.id;
   return updateQueue(services, async (connection) => {
-    const current = await findPassengerDetails(connection, passengerId);
-    if (!current) {
-      throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on this device`);
-    }
-    const { checkedIn, status } = current.passenger;
+    const { checkedIn, status } = (await getPassengerDetails(connection, passengerId)).passenger;
     if (checkedIn) {
       return "alreadyCheckedIn";
     }

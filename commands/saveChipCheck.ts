@@ -2,14 +2,13 @@ import { hashFaceImage } from "@/chip/photo/hashFaceImage";
 import type { ChipReadResult } from "@/chip/types";
 import type { Services } from "@/commands/createServices";
 import { saveDocumentCheck } from "@/commands/saveDocumentCheck";
-import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
+import { getPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
 import {
   comparePassport,
   type PassportComparison,
   toPassportFields,
 } from "@/domain/documents/comparePassport";
 import type { PassengerFields } from "@/domain/schemas/passenger";
-import { ChangeRejectedError } from "@/domain/schemas/rejection";
 
 export type ChipData = Extract<ChipReadResult, { outcome: "read" }>;
 
@@ -18,14 +17,6 @@ export interface ChipCheck extends PassportComparison {
   comparedPassenger: PassengerFields;
   /** The record directly after the save. */
   savedDetails: PassengerDetails;
-}
-
-async function getPassengerDetails({ database }: Services, passengerId: string): Promise<PassengerDetails> {
-  const details = await database.read((connection) => findPassengerDetails(connection, passengerId));
-  if (!details) {
-    throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on the device`);
-  }
-  return details;
 }
 
 function compareChipData(passenger: PassengerFields, chipData: ChipData): PassportComparison {
@@ -44,7 +35,7 @@ export async function saveChipCheck(
   passengerId: string,
   chipData: ChipData
 ): Promise<ChipCheck> {
-  const details = await getPassengerDetails(services, passengerId);
+  const details = await services.database.read((connection) => getPassengerDetails(connection, passengerId));
   const comparison = compareChipData(details.passenger, chipData);
   if (comparison.result !== "unconfirmed") {
     await saveDocumentCheck(services, details, {
@@ -54,6 +45,8 @@ export async function saveChipCheck(
       chipFaceHash: chipData.faceImage && hashFaceImage(chipData.faceImage),
     });
   }
-  const savedDetails = await getPassengerDetails(services, passengerId);
+  const savedDetails = await services.database.read((connection) =>
+    getPassengerDetails(connection, passengerId)
+  );
   return { ...comparison, comparedPassenger: details.passenger, savedDetails };
 }

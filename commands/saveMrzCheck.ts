@@ -1,8 +1,7 @@
 import type { Services } from "@/commands/createServices";
 import { saveDocumentCheck } from "@/commands/saveDocumentCheck";
-import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
+import { getPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
 import { comparePassport, toPassportFields } from "@/domain/documents/comparePassport";
-import { ChangeRejectedError } from "@/domain/schemas/rejection";
 import type { ScannedPassport } from "@/store/scanStore";
 
 /** Saves the comparison of `details` with `passport`, and keeps the passport for the following screens. */
@@ -25,9 +24,6 @@ export async function checkAddedPassenger(
   passengerId: string,
   passport: ScannedPassport
 ): Promise<void> {
-  const details = await services.database.read((connection) => findPassengerDetails(connection, passengerId));
-  if (!details) {
-    throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on this device`);
-  }
+  const details = await services.database.read((connection) => getPassengerDetails(connection, passengerId));
   await saveMrzCheck(services, details, passport);
 }

@@ -10,7 +10,7 @@ import { assertPermission } from "@/domain/permissions";
 import type { VoyageChange } from "@/domain/schemas/pendingChange";
 import { type VoyageFields, voyageFieldsSchema } from "@/domain/schemas/voyage";
 
-const FIELD_NAMES = voyageFieldsSchema.keyof().options;
+const VOYAGE_FIELDS = voyageFieldsSchema.keyof().options;
 
 interface RejectedUpsert {
   change: Extract<VoyageChange, { op: "upsert" }>;
@@ -21,7 +21,7 @@ export function listChangedFields(
   previous: VoyageFields,
   next: Partial<VoyageFields>
 ): (keyof VoyageFields)[] {
-  return FIELD_NAMES.filter((field) => next[field] !== undefined && next[field] !== previous[field]);
+  return VOYAGE_FIELDS.filter((field) => next[field] !== undefined && next[field] !== previous[field]);
 }
 
 async function listRejectedUpserts(connection: Connection, voyageId: string): Promise<RejectedUpsert[]> {
@@ -55,7 +55,7 @@ async function resubmitRejectedUpserts(
     return;
   }
   for (const { change, isCreate } of upserts) {
-    const editedFields = FIELD_NAMES.filter((field) => field in change.payload.fields);
+    const editedFields = VOYAGE_FIELDS.filter((field) => field in change.payload.fields);
     const fields = pick(visibleVoyage, [...editedFields, "startDate", "endDate"]);
     const corrections = isCreate ? {} : { baseVersion, payload: { fields } };
     await requeueChange(connection, { ...change, ...corrections, authorId });

@@ -1,10 +1,10 @@
 import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-export type Appearance = "system" | "light" | "dark";
+type Appearance = "system" | "light" | "dark";
 export type ScanMode = "qr" | "mrz";
 
-export interface Preferences {
+interface Preferences {
   appearance: Appearance;
   scanMode: ScanMode;
 }

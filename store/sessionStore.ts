@@ -10,7 +10,7 @@ export interface Session extends TokenResponse {
 
 export type SessionEndReason = "signedOut" | "userSwitched" | "offlineAccessExpired" | "refreshRejected";
 
-export interface SessionState {
+interface SessionState {
   session: Session | null;
   /** Why the previous session ended, if it ended since the app started. */
   endReason: SessionEndReason | null;

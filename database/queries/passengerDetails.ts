@@ -2,6 +2,7 @@ import { findPassengerAggregate, listChildRecords } from "@/database/readRecords
 import type { Connection } from "@/database/schema";
 import type { PassengerAggregate } from "@/domain/changes/types";
 import type { AuditEntry } from "@/domain/schemas/auditEntry";
+import { ChangeRejectedError } from "@/domain/schemas/rejection";
 import type { Voyage } from "@/domain/schemas/voyage";
 import { calculateStatus } from "@/domain/status/calculateStatus";
 
@@ -34,4 +35,16 @@ export async function findPassengerDetails(
   // A pull can deliver new rules or dates some pages before the passengers that they affect.
   const passenger = { ...aggregate.passenger, ...calculateStatus({ ...aggregate, voyage }) };
   return { ...aggregate, passenger, voyage, auditEntries, baseVersion };
+}
+
+/** @throws {ChangeRejectedError} If the passenger is not on this device. */
+export async function getPassengerDetails(
+  connection: Connection,
+  passengerId: string
+): Promise<PassengerDetails> {
+  const details = await findPassengerDetails(connection, passengerId);
+  if (!details) {
+    throw new ChangeRejectedError("passengerNotFound", `Passenger ${passengerId} is not on this device`);
+  }
+  return details;
 }

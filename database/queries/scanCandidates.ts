@@ -12,9 +12,8 @@ import { appendBookingCodeSuffix } from "@/domain/bookingCodes";
 import type { MrzFields } from "@/domain/mrz/types";
 import { compareNames } from "@/domain/names/compareNames";
 import { SPELLINGS_BY_LETTER } from "@/domain/names/letterSpellings";
-import { splitName } from "@/domain/names/personName";
+import { NAME_FIELDS, splitName } from "@/domain/names/personName";
 
-const NAME_FIELDS = ["surname", "givenNames"] as const;
 const SUFFIX_BATCH_SIZE = 99;
 
 export interface ScanCandidates {

@@ -5,7 +5,7 @@ import type { Voyage, VoyageCounts } from "@/domain/schemas/voyage";
 
 const DOWNLOAD_COLUMNS = ["id", "cursor", "isDownloaded", "serverCountsJson"] as const;
 
-interface DownloadRow {
+interface VoyageSyncRow {
   id: string;
   cursor: string | null;
   isDownloaded: number;
@@ -28,7 +28,7 @@ export interface VoyageDetails extends Pick<VoyageSummary, "counts" | "downloadS
   manifestCounts: ManifestCounts;
 }
 
-function getDownloadState({ cursor, isDownloaded }: DownloadRow): DownloadState {
+function getDownloadState({ cursor, isDownloaded }: VoyageSyncRow): DownloadState {
   if (isDownloaded) {
     return "complete";
   }
@@ -36,7 +36,7 @@ function getDownloadState({ cursor, isDownloaded }: DownloadRow): DownloadState 
 }
 
 /** Returns `null` if the device's own counts take precedence. */
-function getServerCounts({ isDownloaded, serverCountsJson }: DownloadRow): VoyageCounts | null {
+function getServerCounts({ isDownloaded, serverCountsJson }: VoyageSyncRow): VoyageCounts | null {
   return isDownloaded || serverCountsJson === null ? null : JSON.parse(serverCountsJson);
 }
 

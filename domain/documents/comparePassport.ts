@@ -1,10 +1,9 @@
 import type { MrzFields } from "@/domain/mrz/types";
 import { compareNames } from "@/domain/names/compareNames";
-import { NO_GIVEN_NAMES } from "@/domain/names/personName";
+import { NAME_FIELDS, NO_GIVEN_NAMES } from "@/domain/names/personName";
 import type { ComparedValues, MismatchField, PassportFields } from "@/domain/schemas/documentCheck";
 import { type PassengerFields, passengerFieldsSchema } from "@/domain/schemas/passenger";
 
-const NAME_FIELDS = ["surname", "givenNames"] as const;
 const IDENTIFYING_FIELDS = ["birthDate", "docNumber"] as const;
 
 /** A chip's place of birth is free text. A value that a record cannot store must not fail the check. */

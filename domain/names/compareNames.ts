@@ -9,10 +9,10 @@ export interface NameComparison {
 }
 
 /**
- * Returns the lengths of the spellings of `recordWord` that agree with `passportWord` where they overlap.
+ * Returns the lengths of the spellings of `recordWord` that match `passportWord` where they overlap.
  * Each letter selects its spelling independently; tracking lengths avoids enumerating the combinations.
  */
-function listAgreeingLengths(recordWord: string, passportWord: string): number[] {
+function listMatchingLengths(recordWord: string, passportWord: string): number[] {
   let lengths = [0];
   for (const letter of recordWord) {
     const spellings: string[] = Object.values(getLetterSpellings(letter));
@@ -30,7 +30,7 @@ function listAgreeingLengths(recordWord: string, passportWord: string): number[]
 function isSameWord(recordWord: string, passportWord: string, allowsPrefix: boolean): boolean {
   return (
     passportWord !== "" &&
-    listAgreeingLengths(recordWord, passportWord).some((length) =>
+    listMatchingLengths(recordWord, passportWord).some((length) =>
       allowsPrefix ? length >= passportWord.length : length === passportWord.length
     )
   );
@@ -56,7 +56,7 @@ function hasSameGivenNames(recordWords: string[], passportWords: string[], isTru
   if (recordWords.length === 0) {
     return false;
   }
-  const agreesByWord = passportWords.slice(0, recordWords.length).every((passportWord, index) => {
+  const matchesByWord = passportWords.slice(0, recordWords.length).every((passportWord, index) => {
     const recordWord = recordWords[index] ?? "";
     return (
       isSameWord(recordWord, passportWord, isTruncated) ||
@@ -64,7 +64,7 @@ function hasSameGivenNames(recordWords: string[], passportWords: string[], isTru
     );
   });
   return (
-    agreesByWord ||
+    matchesByWord ||
     recordWords.some((_, index) => isSameName(recordWords.slice(0, index + 1), passportWords, isTruncated)) ||
     passportWords.some((_, index) => isSameName(recordWords, passportWords.slice(0, index + 1), false))
   );

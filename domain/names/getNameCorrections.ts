@@ -1,6 +1,6 @@
 import { startCase } from "es-toolkit";
 import { compareNames } from "@/domain/names/compareNames";
-import { NO_GIVEN_NAMES, type PersonName } from "@/domain/names/personName";
+import { NAME_FIELDS, NO_GIVEN_NAMES, type PersonName } from "@/domain/names/personName";
 
 /**
  * Returns the passport's value, in title case, for each name field that differs from the record's.
@@ -9,7 +9,7 @@ import { NO_GIVEN_NAMES, type PersonName } from "@/domain/names/personName";
 export function getNameCorrections(record: PersonName, passport: PersonName): PersonName {
   const comparison = compareNames(record, passport);
   const corrections: PersonName = {};
-  for (const field of ["surname", "givenNames"] as const) {
+  for (const field of NAME_FIELDS) {
     const value = passport[field];
     if (value && comparison[field] === "different") {
       corrections[field] = value === NO_GIVEN_NAMES ? value : startCase(value);

@@ -3,6 +3,8 @@ import { splitWords } from "@/domain/names/transliterate";
 /** "First name unknown": the `givenNames` of a person who has one name. */
 export const NO_GIVEN_NAMES = "FNU";
 
+export const NAME_FIELDS = ["surname", "givenNames"] as const;
+
 export interface PersonName {
   surname?: string | null;
   givenNames?: string | null;

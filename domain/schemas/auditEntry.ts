@@ -1,13 +1,8 @@
 import { z } from "zod";
-import { passengerFieldsSchema } from "@/domain/schemas/passenger";
+import { PASSENGER_FIELDS } from "@/domain/schemas/passenger";
 import { statusSchema } from "@/domain/schemas/status";
 
-export const auditedFieldSchema = z.enum([
-  ...passengerFieldsSchema.keyof().options,
-  "checkedIn",
-  "override",
-  "deleted",
-]);
+export const auditedFieldSchema = z.enum([...PASSENGER_FIELDS, "checkedIn", "override", "deleted"]);
 export type AuditedField = z.infer<typeof auditedFieldSchema>;
 
 const auditedValueSchema = z.union([z.string(), z.boolean()]).nullable();

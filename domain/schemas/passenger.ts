@@ -49,6 +49,8 @@ export const passengerFieldsSchema = z.strictObject({
 export type PassengerFields = z.infer<typeof passengerFieldsSchema>;
 export type PassengerField = keyof PassengerFields;
 
+export const PASSENGER_FIELDS: PassengerField[] = passengerFieldsSchema.keyof().options;
+
 export const BLANK_PASSENGER_FIELDS: Omit<PassengerFields, "bookingCode"> = {
   givenNames: null,
   surname: null,

@@ -15,7 +15,6 @@ export type RejectionCode =
 
 /** `code` is any string, because a newer server can send codes that this version does not know. */
 export const rejectionSchema = z.object({ code: z.string(), message: z.string() });
-export type Rejection = z.infer<typeof rejectionSchema>;
 
 /** Thrown when a change violates a rule. The change has written nothing. */
 export class ChangeRejectedError extends Error {

@@ -20,7 +20,7 @@ export const enteredPasswordSchema = z
   .min(1, "Enter the password")
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
 
-export const newPasswordSchema = enteredPasswordSchema.min(
+const newPasswordSchema = enteredPasswordSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`
 );

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 import type { IsoDate } from "@/domain/dates";
-import { listDateReadings } from "@/domain/parseTypedDate";
+import { listDateReadings } from "@/domain/listDateReadings";
 
 function describeAmbiguity(readings: IsoDate[]): string {
   const days = readings.map((date) => format(parseISO(date), "d MMMM"));

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { splitTypedMrz } from "@/domain/mrz/splitTypedMrz";
 import { LINE_LENGTH } from "@/domain/mrz/td3Layout";
 
-export const MRZ_LINE_NAMES = ["firstLine", "secondLine"] as const;
+const MRZ_LINE_NAMES = ["firstLine", "secondLine"] as const;
 export type MrzLineName = (typeof MRZ_LINE_NAMES)[number];
 
 const typedLineSchema = z

@@ -1,5 +1,5 @@
+import { listDateReadings } from "@/domain/listDateReadings";
 import { joinWords, listWordSpellings } from "@/domain/names/transliterate";
-import { listDateReadings } from "@/domain/parseTypedDate";
 import { contractDigraphs, encodeDateToken, TOKEN_PREFIX, toPlainToken } from "@/domain/search/searchTokens";
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;

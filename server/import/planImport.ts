@@ -1,12 +1,13 @@
 import { compact, partition, pick, sortBy } from "es-toolkit";
 import type { PassengerAggregate } from "@/domain/changes/types";
+import { PASSENGER_FIELDS } from "@/domain/schemas/passenger";
 import type { ImportRow } from "@/domain/schemas/passengerImport";
 import type { PassengerPayload } from "@/domain/schemas/pendingChange";
 import { getMissingFields } from "@/domain/status/requiredFields";
 import { BookingCodeAllocator } from "@/server/import/matching/BookingCodeAllocator";
 import { derivePassengerId } from "@/server/import/matching/identity";
 import { type MatchedRow, matchRows } from "@/server/import/matching/matchRows";
-import { PASSENGER_FIELDS, planUpdate } from "@/server/import/matching/planUpdate";
+import { planUpdate } from "@/server/import/matching/planUpdate";
 import type { Exclusion, ParsedRow } from "@/server/import/types";
 
 export interface RowWrite {

@@ -53,7 +53,7 @@ export function repairDigits(text: string): string {
   return text.replace(/[A-Z]/g, (letter) => DIGITS_BY_LETTER[letter] ?? UNKNOWN);
 }
 
-export function areLookalikes(first: string, second: string): boolean {
+function areLookalikes(first: string, second: string): boolean {
   return (
     first === second || LOOKALIKE_GROUPS.some((group) => group.includes(first) && group.includes(second))
   );

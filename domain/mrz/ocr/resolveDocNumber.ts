@@ -57,12 +57,12 @@ export function resolveDocNumber(readings: readonly FrameReading[]): string | nu
     return null;
   }
 
-  const agreeingReadings = readings.filter(({ secondLine }) => secondLine.docNumber === docNumber);
-  const unrepairedCount = agreeingReadings.filter(({ repairCount }) => repairCount === 0).length;
+  const matchingReadings = readings.filter(({ secondLine }) => secondLine.docNumber === docNumber);
+  const unrepairedCount = matchingReadings.filter(({ repairCount }) => repairCount === 0).length;
   const isPrinted = printedNumbers.some((number) => countMismatches(number, docNumber) === 0);
   const isConfirmed =
     (isPrinted && !AMBIGUOUS_PREFIX_PATTERN.test(docNumber)) ||
     unrepairedCount >= MIN_AGREEING_FRAME_COUNT ||
-    agreeingReadings.length >= MIN_REPAIRED_FRAME_COUNT;
+    matchingReadings.length >= MIN_REPAIRED_FRAME_COUNT;
   return isConfirmed ? docNumber : null;
 }

@@ -3,10 +3,10 @@ import { buildNotes, parseNotes } from "@/domain/minors";
 import { compareNames } from "@/domain/names/compareNames";
 import type { DocumentCheck } from "@/domain/schemas/documentCheck";
 import {
+  PASSENGER_FIELDS,
   type Passenger,
   type PassengerField,
   type PassengerFields,
-  passengerFieldsSchema,
 } from "@/domain/schemas/passenger";
 import type { ValidationError } from "@/domain/schemas/passengerImport";
 import { evaluateDocumentChecks } from "@/domain/status/evaluateDocumentChecks";
@@ -16,7 +16,6 @@ import type { RowFields } from "@/server/import/types";
 
 /** The `deviceId` of every imported change. It distinguishes imported values from corrections. */
 export const IMPORT_DEVICE_ID = "import";
-export const PASSENGER_FIELDS = passengerFieldsSchema.keyof().options;
 
 interface PassengerUpdate {
   changedFields: Partial<PassengerFields>;
@@ -34,7 +33,7 @@ function isConfirmedBy(check: DocumentCheck, passenger: Passenger, field: Passen
   return confirmedValues[field] === passenger[field];
 }
 
-function findProtection(
+function findOverwriteError(
   { passenger, documentChecks }: PassengerAggregate,
   field: PassengerField
 ): ValidationError | null {
@@ -92,9 +91,9 @@ export function planUpdate(
     if (value === null || isCurrent(field, value)) {
       continue;
     }
-    const protection = findProtection(aggregate, field);
-    if (protection) {
-      validationErrors.push({ ...protection, field, value });
+    const overwriteError = findOverwriteError(aggregate, field);
+    if (overwriteError) {
+      validationErrors.push({ ...overwriteError, field, value });
     } else {
       changedEntries.push([field, field === "bookingCode" ? allocator.allocateCode(value) : value]);
     }

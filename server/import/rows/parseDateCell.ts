@@ -1,5 +1,5 @@
 import { addCalendarDays, calculateAge, type IsoDate } from "@/domain/dates";
-import { listDateReadings } from "@/domain/parseTypedDate";
+import { listDateReadings } from "@/domain/listDateReadings";
 import { isFutureBirthDate } from "@/domain/schemas/passenger";
 import type { DateOrder } from "@/domain/schemas/passengerImport";
 import { isoDateSchema } from "@/domain/schemas/primitives";
@@ -38,8 +38,8 @@ interface DateParts {
   day: string;
 }
 
-/** Returns the order that a four-digit year or a month name leaves no doubt about. */
-function findEvidentOrder([first = "", second = "", third = ""]: string[]): DateOrder | null {
+/** Returns the order that a four-digit year or a month name determines. */
+function findUnambiguousOrder([first = "", second = "", third = ""]: string[]): DateOrder | null {
   if (FOUR_DIGIT_PATTERN.test(first)) {
     return "ymd";
   }
@@ -60,7 +60,7 @@ function splitDate(text: string, dateOrder: DateOrder): DateParts | null {
   if (!(first && second && third) || extraPart) {
     return null;
   }
-  const order = findEvidentOrder([first, second, third]) ?? dateOrder;
+  const order = findUnambiguousOrder([first, second, third]) ?? dateOrder;
   if (order === "ymd") {
     return { year: first, month: second, day: third };
   }
@@ -77,20 +77,24 @@ function buildDate({ year, month, day }: DateParts): IsoDate | null {
 }
 
 /** A two-digit year gets the latest century in which a birth is past, or an expiry is within 30 years. */
-function toIsoDate({ year, month, day }: DateParts, field: DateField, today: IsoDate): IsoDate | null {
-  const readInYear = (fullYear: number | string): IsoDate | null =>
+function buildDateWithCentury(
+  { year, month, day }: DateParts,
+  field: DateField,
+  today: IsoDate
+): IsoDate | null {
+  const buildDateInYear = (fullYear: number | string): IsoDate | null =>
     buildDate({ year: String(fullYear), month, day });
   if (day.length > 2) {
     return null;
   }
   if (!TWO_DIGIT_PATTERN.test(year)) {
-    return readInYear(year);
+    return buildDateInYear(year);
   }
   const latestYear = Number.parseInt(today, 10) + (field === "docExpiry" ? MAX_VALIDITY_YEAR_COUNT : 0);
   const fullYear = latestYear - ((latestYear - Number(year)) % CENTURY_YEAR_COUNT);
-  const date = readInYear(fullYear);
+  const date = buildDateInYear(fullYear);
   return field === "birthDate" && isFutureBirthDate(date, today)
-    ? readInYear(fullYear - CENTURY_YEAR_COUNT)
+    ? buildDateInYear(fullYear - CENTURY_YEAR_COUNT)
     : date;
 }
 
@@ -102,7 +106,7 @@ export function readDate(
   today: IsoDate
 ): IsoDate | null {
   const parts = splitDate(text, dateOrder);
-  return parts && toIsoDate(parts, field, today);
+  return parts && buildDateWithCentury(parts, field, today);
 }
 
 export function parseDateCell(

@@ -45,16 +45,16 @@ function listReadings({ text, field }: DateCell, today: IsoDate): AmbiguousDate[
   });
 }
 
-function fitsOrder({ readings }: AmbiguousDate, order: DateOrder): boolean {
+function isValidInOrder({ readings }: AmbiguousDate, order: DateOrder): boolean {
   return readings.some(({ dateOrder }) => dateOrder === order);
 }
 
-function countMeanings({ readings }: AmbiguousDate): number {
+function countDistinctDates({ readings }: AmbiguousDate): number {
   return uniqBy(readings, ({ date }) => date).length;
 }
 
 function dependsOnOrder(cell: AmbiguousDate): boolean {
-  return countMeanings(cell) > 1 || cell.readings.length < dateOrderSchema.options.length;
+  return countDistinctDates(cell) > 1 || cell.readings.length < dateOrderSchema.options.length;
 }
 
 /**
@@ -68,7 +68,7 @@ function assertNotPartlyConverted(cells: DateCell[], orderedCells: AmbiguousDate
     textCell &&
     convertedDays.length > 0 &&
     convertedDays.every((day) => Number(day) <= MONTH_COUNT) &&
-    !orderedCells.some((cell) => fitsOrder(cell, "dmy") && fitsOrder(cell, "mdy"))
+    !orderedCells.some((cell) => isValidInOrder(cell, "dmy") && isValidInOrder(cell, "mdy"))
   ) {
     throw new ApiError(
       "conflictingDateOrder",
@@ -114,24 +114,24 @@ export function resolveDateFormat(
   assertNotPartlyConverted(cells, orderedCells);
 
   const orders = dateOrderSchema.options.filter((order) =>
-    orderedCells.every((cell) => fitsOrder(cell, order))
+    orderedCells.every((cell) => isValidInOrder(cell, order))
   );
   const [firstOrder] = orders;
   if (!firstOrder) {
     throw createMixedOrderError(orderedCells);
   }
   const dateOrder = requestedOrder ?? firstOrder;
-  const unfittingCell = orderedCells.find((cell) => !fitsOrder(cell, dateOrder));
-  if (unfittingCell) {
+  const invalidCell = orderedCells.find((cell) => !isValidInOrder(cell, dateOrder));
+  if (invalidCell) {
     throw new ApiError(
       "conflictingDateOrder",
-      `The date in row ${unfittingCell.rowNumber} does not start with the ${ORDER_LABELS[dateOrder]}.`
+      `The date in row ${invalidCell.rowNumber} does not start with the ${ORDER_LABELS[dateOrder]}.`
     );
   }
   const ambiguousCells = orderedCells
     .map((cell) => ({ ...cell, readings: cell.readings.filter((each) => orders.includes(each.dateOrder)) }))
-    .filter((cell) => countMeanings(cell) > 1);
-  const ambiguousDate = maxBy(ambiguousCells, countMeanings);
+    .filter((cell) => countDistinctDates(cell) > 1);
+  const ambiguousDate = maxBy(ambiguousCells, countDistinctDates);
   if (ambiguousDate && !requestedOrder) {
     throw new ApiError(
       "dateOrderRequired",

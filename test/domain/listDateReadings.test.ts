@@ -1,4 +1,4 @@
-import { listDateReadings } from "@/domain/parseTypedDate";
+import { listDateReadings } from "@/domain/listDateReadings";
 
 describe("listDateReadings", () => {
   it.each([
