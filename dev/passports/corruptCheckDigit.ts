@@ -1,8 +1,17 @@
-import { DOC_NUMBER_LENGTH, readField } from "@/domain/mrz/td3Layout";
+import { DOC_NUMBER_LENGTH } from "@/domain/mrz/td3Layout";
 
-/** Returns `mrzLines` with a wrong check digit for the document number. */
-export function corruptCheckDigit(mrzLines: readonly [string, string]): [string, string] {
-  const [firstLine, secondLine] = mrzLines;
-  const wrongDigit = (Number(readField(mrzLines, "docNumberCheckDigit")) + 1) % 10;
-  return [firstLine, readField(mrzLines, "docNumber") + wrongDigit + secondLine.slice(DOC_NUMBER_LENGTH + 1)];
+interface Corruption {
+  /** The index of a check digit in line 2. Defaults to that of the document number. */
+  index?: number;
+  /** From 1 to 9. It is added to the digit modulo 10. */
+  increment?: number;
+}
+
+/** Returns the MRZ lines with one wrong check digit. */
+export function corruptCheckDigit(
+  [firstLine, secondLine]: readonly [string, string],
+  { index = DOC_NUMBER_LENGTH, increment = 1 }: Corruption = {}
+): [string, string] {
+  const wrongDigit = (Number(secondLine[index]) + increment) % 10;
+  return [firstLine, secondLine.slice(0, index) + wrongDigit + secondLine.slice(index + 1)];
 }

@@ -157,7 +157,7 @@ describe("READ BINARY quirks", () => {
     );
   });
 
-  it("authenticates again when a rejected read leaves the counter out of step", async () => {
+  it("authenticates again when a rejected read desynchronizes the counter", async () => {
     const transport = recordCommands(
       createSimulatedChip(buildFiles(), { maxReadLength: 256, skipsCounterOnRejection: true })
     );
@@ -166,7 +166,7 @@ describe("READ BINARY quirks", () => {
     expect(countCommands(transport.commands, INS.externalAuthenticate)).toBe(2);
   });
 
-  it("finds the block length when each rejected length costs a session", async () => {
+  it("finds the block length when each rejected length ends the session", async () => {
     expect(
       await readFiles(buildFiles(), { maxReadLength: 100, skipsCounterOnRejection: true })
     ).toMatchObject(VALID_READ);

@@ -101,13 +101,18 @@ describe("editPassenger", () => {
 });
 
 describe("checkInPassenger", () => {
-  it("checks in a green passenger without a request", async () => {
+  it("checks in a green passenger", async () => {
     await checkInPassenger(services, await getDetails());
 
     expect((await getDetails()).passenger).toMatchObject({
       checkedIn: true,
       checkedInBy: fixture.api.users.agent.id,
     });
+  });
+
+  it("sends no request", async () => {
+    await checkInPassenger(services, await getDetails());
+
     expect(device.transport.requests).toEqual([]);
   });
 
@@ -144,7 +149,7 @@ describe("checkInPassenger", () => {
     });
   });
 
-  it("needs a session", async () => {
+  it("requires a session", async () => {
     await switchUser(services);
 
     await expect(checkInPassenger(services, await getDetails())).rejects.toThrow(SessionEndedError);
@@ -154,11 +159,16 @@ describe("checkInPassenger", () => {
 describe("undoCheckIn", () => {
   beforeEach(() => device.checkInPassenger(fixture.passengerId));
 
-  it("reverts the check-in with the reason in its audit entry", async () => {
+  it("reverts the check-in", async () => {
     await undoCheckIn(services, await getDetails(), "Wrong passenger");
 
-    const { passenger, auditEntries } = await getDetails();
-    expect(passenger.checkedIn).toBe(false);
+    expect((await getDetails()).passenger.checkedIn).toBe(false);
+  });
+
+  it("records the reason in the audit entry", async () => {
+    await undoCheckIn(services, await getDetails(), "Wrong passenger");
+
+    const { auditEntries } = await getDetails();
     expect(auditEntries.at(-1)).toMatchObject({ action: "undoCheckIn", detail: "Wrong passenger" });
   });
 

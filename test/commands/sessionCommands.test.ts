@@ -95,6 +95,13 @@ describe("signOut", () => {
 
     expect(databaseFile.exists()).toBe(false);
     expect([...secureStore.items.keys(), ...temporaryFiles.fileNames]).toEqual([]);
+  });
+
+  it("ends the session offline", async () => {
+    device.transport.isOffline = true;
+
+    await signOut(device.services);
+
     expect(getSessionState()).toEqual({ session: null, endReason: "signedOut" });
   });
 

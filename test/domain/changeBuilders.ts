@@ -1,11 +1,20 @@
 // Unparsed changes to the records of `buildVoyage()` and `buildPassenger()`.
 import { randomUUID } from "node:crypto";
+import {
+  type ChangeDraft,
+  draftDelete,
+  draftDocumentCheck,
+  draftPassengerUpsert,
+  draftSignature,
+  draftVoyageUpsert,
+} from "@/dev/seed/changeDrafts";
 import type { DocumentCheck } from "@/domain/schemas/documentCheck";
 import type { PassengerFields } from "@/domain/schemas/passenger";
 import type { PassengerPayload, PendingChange } from "@/domain/schemas/pendingChange";
 import type { Signature } from "@/domain/schemas/signature";
 import type { Override, StatusReason } from "@/domain/schemas/status";
 import type { VoyageFields } from "@/domain/schemas/voyage";
+import { completeChange } from "@/test/support/api/pendingChanges";
 import {
   buildDocumentCheck,
   buildPassenger,
@@ -14,22 +23,16 @@ import {
   buildVoyage,
 } from "@/test/support/builders";
 
-type ChangeHeader = Omit<PendingChange, "entity" | "op" | "payload">;
-
-function buildHeader(entityId: string): ChangeHeader {
-  return {
-    id: randomUUID(),
-    entityId,
-    voyageId: buildVoyage().id,
+function buildChange(draft: ChangeDraft): PendingChange {
+  return completeChange(draft, {
     deviceId: "a",
     authorId: buildStaffUser().id,
-    baseVersion: 1,
     createdAt: "2027-06-03T11:00:00.000Z",
-  };
+  });
 }
 
 function buildPassengerChange(payload: PassengerPayload, passengerId = buildPassenger().id): PendingChange {
-  return { ...buildHeader(passengerId), entity: "passenger", op: "upsert", payload };
+  return buildChange(draftPassengerUpsert(buildPassenger({ id: passengerId }), payload));
 }
 
 export function buildCreateChange(
@@ -59,31 +62,21 @@ export function buildOverrideChange(
 }
 
 export function buildDeleteChange(): PendingChange {
-  return { ...buildHeader(buildPassenger().id), entity: "passenger", op: "delete", payload: {} };
+  return buildChange(draftDelete(buildPassenger()));
 }
 
 export function buildDocumentCheckChange(overrides: Partial<DocumentCheck> = {}): PendingChange {
-  return {
-    ...buildHeader(randomUUID()),
-    entity: "documentCheck",
-    op: "upsert",
-    payload: buildDocumentCheck(overrides),
-  };
+  return buildChange(draftDocumentCheck(buildPassenger(), randomUUID(), buildDocumentCheck(overrides)));
 }
 
 export function buildSignatureChange(overrides: Partial<Signature> = {}): PendingChange {
-  return {
-    ...buildHeader(randomUUID()),
-    entity: "signature",
-    op: "upsert",
-    payload: buildSignature(overrides),
-  };
+  return buildChange(draftSignature(buildPassenger(), randomUUID(), buildSignature(overrides)));
 }
 
 export function buildVoyageChange(fields: Partial<VoyageFields>): PendingChange {
-  return { ...buildHeader(buildVoyage().id), entity: "voyage", op: "upsert", payload: { fields } };
+  return buildChange(draftVoyageUpsert(buildVoyage(), fields));
 }
 
 export function buildVoyageDeleteChange(): PendingChange {
-  return { ...buildHeader(buildVoyage().id), entity: "voyage", op: "delete", payload: {} };
+  return buildChange(draftDelete(buildVoyage()));
 }

@@ -9,18 +9,9 @@ import { buildMrzLines } from "@/dev/passports/buildMrzLines";
 import { readAccessKey } from "@/domain/mrz/accessKey";
 import type { MrzFields } from "@/domain/mrz/types";
 import { parseHex } from "@/test/chip/support/hex";
+import { buildMrzFields } from "@/test/support/buildScannedPassport";
 
-export const FIELDS: MrzFields = {
-  docType: "P",
-  docIssuer: "SWE",
-  surname: "AAKESSON",
-  givenNames: "MAJA LINNEA",
-  docNumber: "AA3018275",
-  nationality: "SWE",
-  birthDate: "1988-03-14",
-  sex: "F",
-  docExpiry: "2030-02-09",
-};
+export const FIELDS: MrzFields = buildMrzFields({ docExpiry: "2030-02-09" });
 export const MRZ_LINES = buildMrzLines(FIELDS);
 export const ACCESS_KEY = readAccessKey(MRZ_LINES);
 export const VALID_READ = { outcome: "read", integrityStatus: "valid" };

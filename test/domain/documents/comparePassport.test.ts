@@ -1,18 +1,9 @@
 import { comparePassport, toPassportFields } from "@/domain/documents/comparePassport";
 import { documentCheckPayloadSchema } from "@/domain/schemas/documentCheck";
 import { buildPassenger, buildPassengerFields } from "@/test/support/builders";
+import { buildMrzFields } from "@/test/support/buildScannedPassport";
 
-const MRZ_FIELDS = {
-  docType: "P",
-  docIssuer: "SWE",
-  surname: "AAKESSON",
-  givenNames: "MAJA LINNEA",
-  docNumber: "AA3018275",
-  nationality: "SWE",
-  birthDate: "1988-03-14",
-  sex: "F",
-  docExpiry: "2036-02-09",
-};
+const MRZ_FIELDS = buildMrzFields();
 const PASSPORT_FIELDS = toPassportFields(MRZ_FIELDS);
 
 describe("toPassportFields", () => {

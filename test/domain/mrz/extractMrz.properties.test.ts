@@ -11,6 +11,7 @@ import {
   stringMatching,
 } from "fast-check";
 import { buildMrzLines } from "@/dev/passports/buildMrzLines";
+import { corruptCheckDigit } from "@/dev/passports/corruptCheckDigit";
 import { extractMrz } from "@/domain/mrz/extractMrz";
 import { parseMrz } from "@/domain/mrz/parseMrz";
 import mrzCases from "@/test/fixtures/mrz-cases.json";
@@ -43,11 +44,6 @@ const misreadingsArbitrary = array(
   constantFrom(["", ""], ["0", "O"], ["1", "I"], ["8", "B"], ["<<<<", "<<K<"], ["<<<<", "<"], ["2", " 2"]),
   { minLength: 2, maxLength: 6 }
 );
-
-function corruptCheckDigit([firstLine, secondLine], { index, increment }) {
-  const digit = (Number(secondLine[index]) + increment) % 10;
-  return [firstLine, secondLine.slice(0, index) + digit + secondLine.slice(index + 1)];
-}
 
 describe("extractMrz", () => {
   it.each(mrzCases.filter(({ expected }) => expected.valid))(

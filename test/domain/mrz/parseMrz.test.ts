@@ -1,5 +1,6 @@
 import { assert, constantFrom, date, integer, property, record, stringMatching } from "fast-check";
 import { buildMrzLines } from "@/dev/passports/buildMrzLines";
+import { corruptCheckDigit } from "@/dev/passports/corruptCheckDigit";
 import { parseMrz } from "@/domain/mrz/parseMrz";
 import mrzCases from "@/test/fixtures/mrz-cases.json";
 import { buildPassengerFields } from "@/test/support/builders";
@@ -74,16 +75,14 @@ describe("parseMrz", () => {
     ["docExpiry", 27],
     ["optional data", 42],
     ["composite", 43],
-  ])("never accepts a corrupted %s check digit", (_, offset) => {
+  ])("never accepts a corrupted %s check digit", (_, index) => {
     const rejectionProperty = property(
       passportArbitrary,
       integer({ min: 1, max: 9 }),
       (fields, increment) => {
-        const [firstLine, secondLine] = buildMrzLines(buildPassengerFields(fields));
-        const corruptedDigit = (Number(secondLine[offset]) + increment) % 10;
-        const corruptedLine = secondLine.slice(0, offset) + corruptedDigit + secondLine.slice(offset + 1);
+        const lines = corruptCheckDigit(buildMrzLines(buildPassengerFields(fields)), { index, increment });
 
-        expect(parseMrz([firstLine, corruptedLine], REFERENCE_DATE)).toMatchObject({
+        expect(parseMrz(lines, REFERENCE_DATE)).toMatchObject({
           valid: false,
           error: "checkDigit",
         });

@@ -132,7 +132,7 @@ describe("matching", () => {
     expect(row).toMatchObject({ outcome: "rejected", validationErrors: [{ code: "severalMatches" }] });
   });
 
-  it("tells namesakes with one birthDate apart by bookingCode", () => {
+  it("distinguishes namesakes with one birthDate by bookingCode", () => {
     const [row] = planRows(
       [{ docNumber: null, bookingCode: "B" }],
       [{}, { docNumber: "ZZ999", bookingCode: "B" }]

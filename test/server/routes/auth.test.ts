@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import supertest from "supertest";
 import { TEST_LOGINS } from "@/dev/testLogins";
-import { signIn } from "@/test/support/api/signIn";
+import { postLogin, signIn } from "@/test/support/api/signIn";
 import { startTestApi, type TestApi } from "@/test/support/api/startTestApi";
 
 const { email, password } = TEST_LOGINS.agent;
@@ -13,27 +13,25 @@ beforeEach(async () => {
 });
 afterEach(() => api.close());
 
-function postLogin(credentials) {
-  return supertest(api.url).post("/auth/login").send(credentials);
-}
-
 function postRefresh(refreshToken) {
   return supertest(api.url).post("/auth/refresh").send({ refreshToken });
 }
 
 function failLogins(failureCount) {
-  return Promise.all(range(failureCount).map(() => postLogin({ email, password: "wrong" }).expect(401)));
+  return Promise.all(
+    range(failureCount).map(() => postLogin(api.url, { email, password: "wrong" }).expect(401))
+  );
 }
 
 describe("POST /auth/login", () => {
   it("returns the user without the password hash", async () => {
-    const { body } = await postLogin({ email, password });
+    const { body } = await postLogin(api.url, { email, password });
 
     expect(body.user).toEqual(api.users.agent);
   });
 
   it("normalizes the email", async () => {
-    const { status } = await postLogin({ email: ` ${email.toUpperCase()} `, password });
+    const { status } = await postLogin(api.url, { email: ` ${email.toUpperCase()} `, password });
 
     expect(status).toBe(200);
   });
@@ -42,7 +40,7 @@ describe("POST /auth/login", () => {
     ["a wrong password", { email, password: "wrong" }],
     ["an unknown email", { email: "unknown@pierside.test", password }],
   ])("returns invalidCredentials for %s", async (_title, credentials) => {
-    expect(await postLogin(credentials)).toMatchObject({
+    expect(await postLogin(api.url, credentials)).toMatchObject({
       status: 401,
       body: { error: { code: "invalidCredentials" } },
     });
@@ -51,14 +49,14 @@ describe("POST /auth/login", () => {
   it("returns invalidCredentials for a deactivated user", async () => {
     await api.storage.updateUser({ ...api.users.agent, active: false });
 
-    expect(await postLogin({ email, password })).toMatchObject({
+    expect(await postLogin(api.url, { email, password })).toMatchObject({
       status: 401,
       body: { error: { code: "invalidCredentials" } },
     });
   });
 
   it("names a missing field", async () => {
-    const { body } = await postLogin({ email }).expect(400);
+    const { body } = await postLogin(api.url, { email }).expect(400);
 
     expect(body.error).toEqual({ code: "invalidRequest", message: expect.stringMatching(/^password: /) });
   });
@@ -68,13 +66,13 @@ describe("login rate limit", () => {
   it("accepts the right password after 9 failures", async () => {
     await failLogins(9);
 
-    expect(await postLogin({ email, password })).toMatchObject({ status: 200 });
+    expect(await postLogin(api.url, { email, password })).toMatchObject({ status: 200 });
   });
 
   it("rejects the right password after 10 failures", async () => {
     await failLogins(10);
 
-    expect(await postLogin({ email, password })).toMatchObject({
+    expect(await postLogin(api.url, { email, password })).toMatchObject({
       status: 429,
       body: { error: { code: "tooManyAttempts" } },
     });
@@ -83,11 +81,11 @@ describe("login rate limit", () => {
   it("does not lock out another user at the same IP address", async () => {
     await failLogins(10);
 
-    expect(await postLogin(TEST_LOGINS.supervisor)).toMatchObject({ status: 200 });
+    expect(await postLogin(api.url, TEST_LOGINS.supervisor)).toMatchObject({ status: 200 });
   });
 
   it("does not count simultaneous successful logins", async () => {
-    const responses = await Promise.all(range(50).map(() => postLogin({ email, password })));
+    const responses = await Promise.all(range(50).map(() => postLogin(api.url, { email, password })));
 
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(50);
   });

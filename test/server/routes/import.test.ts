@@ -92,7 +92,7 @@ it("applies dateOrder", async () => {
   expect(await listPassengers()).toMatchObject([{ birthDate: "1959-02-11" }]);
 });
 
-it("duplicates nobody when confirmations are concurrent", async () => {
+it("creates no duplicate when confirmations are concurrent", async () => {
   const results = await Promise.all([importFile(CLEAN_TEXT), importFile(CLEAN_TEXT), importFile(CLEAN_TEXT)]);
 
   expect(results.map(({ counts }) => counts.created).sort()).toEqual([0, 0, 4]);

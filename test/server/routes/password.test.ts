@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 import { TEST_LOGINS } from "@/dev/testLogins";
 import { STORAGE_KINDS } from "@/test/support/api/openTestStorage";
-import { type SignedInClient, signIn } from "@/test/support/api/signIn";
+import { postLogin, type SignedInClient, signIn } from "@/test/support/api/signIn";
 import { startTestApi, type TestApi } from "@/test/support/api/startTestApi";
 
 const { email, password } = TEST_LOGINS.agent;
@@ -43,7 +43,7 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
   it("accepts the new password at login", async () => {
     await postPassword(agent, { newPassword: "second password" }).expect(204);
 
-    const { status } = await agent.http.post("/auth/login").send({ email, password: "second password" });
+    const { status } = await postLogin(api.url, { email, password: "second password" });
 
     expect(status).toBe(200);
   });
@@ -90,6 +90,6 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
   it("rejects a login that overlaps a password reset", async () => {
     await resetPasswordAfterNextAccountRead();
 
-    expect(await agent.http.post("/auth/login").send({ email, password })).toMatchObject({ status: 401 });
+    expect(await postLogin(api.url, { email, password })).toMatchObject({ status: 401 });
   });
 });

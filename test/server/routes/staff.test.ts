@@ -1,9 +1,8 @@
-import supertest from "supertest";
 import { TEST_LOGINS } from "@/dev/testLogins";
 import { isActiveAdmin } from "@/domain/administrators";
 import { updateStaffUser } from "@/server/auth/updateStaffUser";
 import { STORAGE_KINDS } from "@/test/support/api/openTestStorage";
-import { type SignedInClient, signIn } from "@/test/support/api/signIn";
+import { postLogin, type SignedInClient, signIn } from "@/test/support/api/signIn";
 import { startTestApi, type TestApi } from "@/test/support/api/startTestApi";
 
 const NEW_USER = {
@@ -27,10 +26,6 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
     return admin.http.patch(`/staff/${api.users[role].id}`).send(update);
   }
 
-  function postLogin(credentials) {
-    return supertest(api.url).post("/auth/login").send(credentials);
-  }
-
   it("lists the users without their password hashes", async () => {
     const { body } = await admin.http.get("/staff");
 
@@ -40,7 +35,7 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
   it("adds a user who can sign in", async () => {
     const { body } = await admin.http.post("/staff").send(NEW_USER);
 
-    expect(await postLogin(NEW_USER)).toMatchObject({ status: 200, body: { user: body.user } });
+    expect(await postLogin(api.url, NEW_USER)).toMatchObject({ status: 200, body: { user: body.user } });
   });
 
   it("rejects a new user whose email differs only in letter case", async () => {
@@ -86,8 +81,8 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
   it("replaces the password on a reset", async () => {
     await patchUser("agent", { password: "second password" });
 
-    expect(await postLogin(TEST_LOGINS.agent)).toMatchObject({ status: 401 });
-    expect(await postLogin({ ...TEST_LOGINS.agent, password: "second password" })).toMatchObject({
+    expect(await postLogin(api.url, TEST_LOGINS.agent)).toMatchObject({ status: 401 });
+    expect(await postLogin(api.url, { ...TEST_LOGINS.agent, password: "second password" })).toMatchObject({
       status: 200,
     });
   });
@@ -111,7 +106,7 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
 
     await patchUser("agent", { active: true });
 
-    expect(await postLogin(TEST_LOGINS.agent)).toMatchObject({ status: 200 });
+    expect(await postLogin(api.url, TEST_LOGINS.agent)).toMatchObject({ status: 200 });
   });
 
   describe.each([{ role: "agent" }, { active: false }])("the update %j of an administrator", (update) => {
@@ -130,7 +125,7 @@ describe.each(STORAGE_KINDS)("%s storage", (storage) => {
       expect(await patchUser("admin", update)).toMatchObject({ status: 200, body: { user: update } });
     });
 
-    it("leaves one active when the last two get it concurrently", async () => {
+    it("leaves one active when the last two are updated concurrently", async () => {
       const userIds = [api.users.admin.id, api.users.supervisor.id];
       // Also opens a second pooled connection, without which the updates below would not overlap.
       await Promise.all(userIds.map((id) => updateStaffUser(api.storage, id, { role: "admin" })));

@@ -22,8 +22,12 @@ export interface SignedInClient {
   getPage(voyageId: string, since?: string): Promise<PassengerPage>;
 }
 
+export function postLogin(url: string, credentials: object): supertest.Test {
+  return supertest(url).post("/auth/login").send(credentials);
+}
+
 export async function signIn(url: string, role: Role): Promise<SignedInClient> {
-  const loginResponse = await supertest(url).post("/auth/login").send(TEST_LOGINS[role]).expect(200);
+  const loginResponse = await postLogin(url, TEST_LOGINS[role]).expect(200);
   const tokens = tokenResponseSchema.parse(loginResponse.body);
   const http = supertest.agent(url).auth(tokens.accessToken, { type: "bearer" });
   return {

@@ -49,7 +49,7 @@ it.each([
   ["cp850", "Åkesson"],
   ["windows-1250", "Wałęsa"],
   ["windows-1251", "Иванов"],
-])("leaves out a name in %s: %s", async (encoding, surname) => {
+])("omits a name in %s: %s", async (encoding, surname) => {
   const { rows } = await parseFile(iconv.encode(`Surname,Given names\n${surname},Anna`, encoding));
 
   expect(rows[0].fields.surname).toBeNull();
