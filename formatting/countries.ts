@@ -24,6 +24,7 @@ const NAME_OVERRIDES: Record<string, string> = {
   UNO: "United Nations",
   XXA: "Stateless person",
   XXB: "Refugee",
+  XXC: "Other refugee",
   XXX: "Unspecified nationality",
 };
 

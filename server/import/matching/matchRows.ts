@@ -46,18 +46,33 @@ function applyCandidates(row: MatchedRow, candidates: Candidate[]): void {
   }
 }
 
-/** Compares the accepted rows with the stored passengers that no row describes. */
-function flagConflicts(rows: MatchedRow[], unlistedCandidates: Candidate[]): void {
-  const docNumberIndex = new IdentityIndex(listDocNumberKeys, unlistedCandidates);
+/** The passenger of a rejected row keeps the stored `docNumber`, which can reject further rows. */
+function excludeTakenDocNumbers(rows: MatchedRow[], unchangedCandidates: Candidate[]): void {
+  const rowsByNewDocNumber = new IdentityIndex(
+    listDocNumberKeys,
+    rows.filter(
+      ({ identity, match, exclusion }) => !exclusion && identity.docNumber !== match?.identity.docNumber
+    )
+  );
+  const queue = [...unchangedCandidates];
+  for (const { identity } of queue) {
+    for (const row of rowsByNewDocNumber.findEntries(identity).filter(({ exclusion }) => !exclusion)) {
+      row.exclusion = EXCLUSIONS.docNumberTaken;
+      if (row.match) {
+        queue.push(row.match);
+      }
+    }
+  }
+}
+
+/** Compares the new rows with the stored passengers that no row describes. */
+function flagPossibleDuplicates(rows: MatchedRow[], unlistedCandidates: Candidate[]): void {
   const bookingIndex = new IdentityIndex(
     (identity) => [...listBookingKeys(identity), ...listBookingBirthDateKeys(identity)],
     unlistedCandidates
   );
-  for (const row of rows.filter(({ exclusion }) => !exclusion)) {
-    const isNewDocNumber = row.identity.docNumber !== row.match?.identity.docNumber;
-    if (isNewDocNumber && docNumberIndex.findEntries(row.identity).length > 0) {
-      row.exclusion = EXCLUSIONS.docNumberTaken;
-    } else if (!row.match && bookingIndex.findEntries(row.identity).length > 0) {
+  for (const row of rows.filter(({ exclusion, match }) => !(exclusion || match))) {
+    if (bookingIndex.findEntries(row.identity).length > 0) {
       row.validationErrors = [...row.validationErrors, POSSIBLE_DUPLICATE_WARNING];
     }
   }
@@ -93,6 +108,7 @@ export function matchRows(
   }
 
   const unlistedCandidates = activeCandidates.filter(({ matchedRow }) => !matchedRow);
-  flagConflicts(rows, unlistedCandidates);
+  excludeTakenDocNumbers(rows, unlistedCandidates);
+  flagPossibleDuplicates(rows, unlistedCandidates);
   return rows;
 }
