@@ -71,7 +71,8 @@ function buildCabinSubmissions(context: SeedContext, bookings: Booking[]): Chang
 /** Applies the changes of `plan` in chronological order, as the test users made them. Returns the voyage's id. */
 export async function seedVoyage(storage: VoyageStorage, plan: VoyagePlan, now: Date): Promise<string> {
   const { bookings, ...schedule } = plan;
-  const random = new SeededRandom(`changes:${plan.name}`);
+  // Each start gives new ids, so a device replaces the voyages of the previous server instead of mixing versions.
+  const random = new SeededRandom(`changes:${plan.name}:${now.toISOString()}`);
   const voyageId = random.generateUuid();
   const timeline = buildTimeline(plan.startDate, now);
 
