@@ -4,6 +4,7 @@ import { MAX_IMPORT_BYTES } from "@/domain/schemas/passengerImport";
 import { buildPassengerFields, buildVoyage } from "@/test/support/builders";
 import { addDownloadedVoyage } from "@/test/support/device/localRecords";
 import { createTestApp, type TestApp } from "@/test/support/screens/createTestApp";
+import { pressButton } from "@/test/support/screens/interactions";
 
 const MANIFEST_PATH = `/voyages/${buildVoyage().id}`;
 const IMPORT_PATH = `${MANIFEST_PATH}/import`;
@@ -33,11 +34,6 @@ function listImportParams() {
   return app.adapters.http.sendRequest.mock.calls
     .filter(([{ url }]) => url === IMPORT_PATH)
     .map(([{ params }]) => params);
-}
-
-async function pressButton(name: string) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 /** The import endpoint answers with each of `responses` in turn. `null` is a network error. */
@@ -134,7 +130,7 @@ it("imports with the date order that the user chose", async () => {
   });
   await chooseFile(buildErrorResponse("dateOrderRequired"), response, response, response);
 
-  fireEvent.press(await screen.findByRole("radio", { name: /11 Feb 1959/ }));
+  await pressButton(/11 Feb 1959/, "radio");
   await pressButton("Continue");
   await pressButton("Import 1");
 

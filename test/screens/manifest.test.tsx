@@ -11,6 +11,7 @@ import type { PassengerPage } from "@/domain/schemas/api";
 import { buildDocumentCheck, buildPassenger, buildVoyage } from "@/test/support/builders";
 import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp, type TestApp } from "@/test/support/screens/createTestApp";
+import { fillFields, pressButton } from "@/test/support/screens/interactions";
 
 const VOYAGE = buildVoyage();
 const MANIFEST_PATH = `/voyages/${VOYAGE.id}`;
@@ -44,10 +45,6 @@ function getRowProps(surname: string) {
   return screen.getByLabelText(new RegExp(`^${surname},`)).props;
 }
 
-function pressControl(role: "button" | "checkbox" | "radio", name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
 /** Abara checked in by chip, Bauer lacks a field, Costa has not signed, and Dahl turned red after checking in. */
 async function renderManifest() {
   const app = await createTestApp();
@@ -79,7 +76,7 @@ describe("manifest", () => {
   it("opens the passenger of the pressed row", async () => {
     const { abara } = await renderManifest();
 
-    pressControl("button", /^Abara,/);
+    await pressButton(/^Abara,/);
 
     await waitFor(() => expect(screen).toHavePathname(getPassengerPath(abara.passenger)));
   });
@@ -90,7 +87,7 @@ describe("manifest", () => {
   ])("navigates from %s to %s", async (label, expectedPath) => {
     await renderManifest();
 
-    pressControl("button", label);
+    await pressButton(label);
 
     await waitFor(() => expect(screen).toHavePathname(`${MANIFEST_PATH}/${expectedPath}`));
   });
@@ -126,18 +123,18 @@ describe("manifest search", () => {
   ])("finds by %s only %s", async (searchQuery, expectedSurname) => {
     await renderManifest();
 
-    fireEvent.changeText(screen.getByLabelText("Search passengers"), searchQuery);
+    await fillFields({ "Search passengers": searchQuery });
 
     await waitFor(() => expect(listSurnames()).toEqual([expectedSurname]));
   });
 
   it("offers to clear a filter that hides the match", async () => {
     await renderManifest();
-    pressControl("checkbox", "1 stop");
-    fireEvent.changeText(screen.getByLabelText("Search passengers"), "Abara");
+    await pressButton("1 stop", "checkbox");
+    await fillFields({ "Search passengers": "Abara" });
     await screen.findByText("No passengers match");
 
-    pressControl("button", "Clear filters");
+    await pressButton("Clear filters");
 
     await waitFor(() => expect(listSurnames()).toEqual(["Abara"]));
   });
@@ -173,10 +170,10 @@ describe("manifest filter", () => {
     ["checkbox", "Needs review", ["Dahl"]],
   ] as const)("applies the %s %s of the sheet", async (role, name, expectedSurnames) => {
     await renderManifest();
-    pressControl("button", "Filters");
+    await pressButton("Filters");
 
-    pressControl(role, name);
-    pressControl("button", /^Show /);
+    await pressButton(name, role);
+    await pressButton(/^Show /);
 
     await waitFor(() => expect(listSurnames()).toEqual(expectedSurnames));
   });
@@ -184,27 +181,27 @@ describe("manifest filter", () => {
   it("matches any of the selected statuses", async () => {
     await renderManifest();
 
-    pressControl("checkbox", "1 clear");
-    pressControl("checkbox", "1 stop");
+    await pressButton("1 clear", "checkbox");
+    await pressButton("1 stop", "checkbox");
 
     expect(await screen.findByText("2 passengers · Clear or Stop")).toBeOnTheScreen();
   });
 
   it("is replaced by the missing data link", async () => {
     await renderManifest();
-    pressControl("checkbox", "1 stop");
+    await pressButton("1 stop", "checkbox");
 
-    pressControl("button", "1 missing data");
+    await pressButton("1 missing data");
 
     await waitFor(() => expect(listSurnames()).toEqual(["Bauer"]));
   });
 
   it("is kept when the manifest is opened again", async () => {
     await renderManifest();
-    pressControl("checkbox", "1 stop");
+    await pressButton("1 stop", "checkbox");
 
-    pressControl("button", "Back");
-    fireEvent.press(await screen.findByRole("button", { name: /^Norwegian Fjords/ }));
+    await pressButton("Back");
+    await pressButton(/^Norwegian Fjords/);
 
     expect(await screen.findByText("1 passenger · Stop")).toBeOnTheScreen();
   });
@@ -238,7 +235,7 @@ describe("manifest with an incomplete download", () => {
     app.renderRoute(MANIFEST_PATH);
     await screen.findByLabelText(ROW_LABEL);
 
-    fireEvent.changeText(screen.getByLabelText("Search passengers"), "Zeller");
+    await fillFields({ "Search passengers": "Zeller" });
 
     await waitFor(() => expect(listSurnames()).toEqual([]));
     expect(screen.getByText("1 of 900 passengers")).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { buildPassenger, buildVoyage } from "@/test/support/builders";
 import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp, type TestApp } from "@/test/support/screens/createTestApp";
+import { pressButton } from "@/test/support/screens/interactions";
 
 const REMOTE_VOYAGE = buildVoyage({
   id: randomUUID(),
@@ -180,7 +181,7 @@ describe("the q param", () => {
     act(() => router.navigate("/sync"));
     act(() => router.dismissTo("/search?q=NF-20417"));
 
-    fireEvent.press(await screen.findByRole("button", { name: "Clear search" }));
+    await pressButton("Clear search");
 
     await waitFor(() => expect(screen.getByRole("searchbox")).toHaveDisplayValue(""));
   });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { screen, waitFor } from "expo-router/testing-library";
 import { getQueueCounts, listQueuedChanges, markRejected } from "@/database/changeQueue";
 import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp } from "@/test/support/screens/createTestApp";
+import { pressButton } from "@/test/support/screens/interactions";
 
 async function renderSettings({ role = "agent", steps = null, rejectedCount = 0 } = {}) {
   const app = await createTestApp(role);
@@ -26,11 +27,6 @@ async function renderSettings({ role = "agent", steps = null, rejectedCount = 0 
   return app;
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 describe("settings screen", () => {
   it("shows the user's role", async () => {
     await renderSettings({ role: "supervisor" });
@@ -52,7 +48,7 @@ describe("settings screen", () => {
     const app = await renderSettings();
 
     await pressButton(/Appearance/);
-    fireEvent.press(await screen.findByRole("radio", { name: /Dark/ }));
+    await pressButton(/Dark/, "radio");
 
     expect(app.adapters.systemAppearance.setAppearance).toHaveBeenLastCalledWith("dark");
   });

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { buildStaffUser } from "@/test/support/builders";
 import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp } from "@/test/support/screens/createTestApp";
+import { fillFields, pressButton } from "@/test/support/screens/interactions";
 
 const HOUR_MS = 60 * 60 * 1000;
 
 async function submitCredentials(email = "jonas@example.com") {
-  fireEvent.changeText(await screen.findByLabelText("E-mail"), email);
-  fireEvent.changeText(screen.getByLabelText("Password"), "correct password");
-  fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await fillFields({ "E-mail": email, Password: "correct password" });
+  await pressButton("Sign in");
 }
 
 describe("sign-in screen", () => {

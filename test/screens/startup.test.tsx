@@ -1,5 +1,6 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import { createTestApp } from "@/test/support/screens/createTestApp";
+import { pressButton } from "@/test/support/screens/interactions";
 
 const UNREADABLE_TITLE = "The data on this phone can’t be opened";
 
@@ -22,7 +23,7 @@ describe("startup", () => {
     const app = await renderWithLockedSecureStore();
     app.adapters.secureStore.isLocked = false;
 
-    fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+    await pressButton("Try again");
 
     expect(await screen.findByRole("heading", { name: "Voyages" })).toBeOnTheScreen();
   });
@@ -31,7 +32,7 @@ describe("startup", () => {
     const app = await renderWithLockedSecureStore();
     app.adapters.dialogs.requestConfirmation.mockResolvedValue(false);
 
-    fireEvent.press(screen.getByRole("button", { name: "Erase and start again" }));
+    await pressButton("Erase and start again");
     await screen.findByText(UNREADABLE_TITLE);
 
     expect(app.adapters.databaseFile.exists()).toBe(true);
@@ -41,7 +42,7 @@ describe("startup", () => {
     const app = await createTestApp();
     app.renderRoute("/unknown");
 
-    fireEvent.press(await screen.findByRole("button", { name: "Go to voyages" }));
+    await pressButton("Go to voyages");
 
     expect(await screen.findByRole("heading", { name: "Voyages" })).toBeOnTheScreen();
   });

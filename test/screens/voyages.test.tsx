@@ -7,6 +7,7 @@ import type { VoyageWithCounts } from "@/domain/schemas/api";
 import { buildStaffUser, buildVoyage } from "@/test/support/builders";
 import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp, type TestApp } from "@/test/support/screens/createTestApp";
+import { pressButton } from "@/test/support/screens/interactions";
 
 const HOUR_MS = 60 * 60 * 1000;
 
@@ -89,7 +90,7 @@ describe("voyage list", () => {
     const voyage = buildListedVoyage();
     await renderVoyages([voyage]);
 
-    fireEvent.press(await screen.findByRole("button", { name: /^Norwegian Fjords/ }));
+    await pressButton(/^Norwegian Fjords/);
 
     await screen.findByRole("heading", { name: "Norwegian Fjords" });
     expect(screen).toHavePathname(`/voyages/${voyage.id}`);
@@ -155,7 +156,7 @@ describe("offline access warning", () => {
     const app = await renderAfterHours(60);
     app.responses["GET /auth/user"] = { status: 200, data: { user: buildStaffUser() } };
 
-    fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+    await pressButton("Sign in");
 
     expect(await screen.findByText("Staff sign-in")).toBeOnTheScreen();
   });
@@ -163,7 +164,7 @@ describe("offline access warning", () => {
   it("keeps the session when the API is unreachable", async () => {
     const app = await renderAfterHours(60);
 
-    fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+    await pressButton("Sign in");
 
     await waitFor(() => expect(app.adapters.dialogs.showMessage).toHaveBeenCalled());
     expect(app.services.sessionStore.getState().session).not.toBeNull();
