@@ -1,6 +1,24 @@
+import { readFileSync } from "node:fs";
 import { expect } from "@playwright/test";
+import appConfig from "@/app.config";
+import { Device } from "@/e2e/support/Device";
 import { test } from "@/e2e/support/fixtures";
 import { saveScreenshots } from "@/e2e/support/saveScreenshots";
+
+// The operating system draws the splash screen, so this page reproduces it from the same configuration.
+test("splash", async ({ page }) => {
+  const [, { image, imageWidth, backgroundColor }] = appConfig.plugins.find(
+    ([name]) => name === "expo-splash-screen"
+  );
+
+  await page.setContent(`
+    <body style="display: grid; place-items: center; height: 100vh; margin: 0; background: ${backgroundColor}">
+      <img width="${imageWidth}" src="data:image/png;base64,${readFileSync(image, "base64")}">
+    </body>`);
+
+  await expect(page.getByRole("img")).toBeVisible();
+  await saveScreenshots(new Device(page), "app/splash");
+});
 
 test("unknown link", async ({ appUrl, launchDevice }) => {
   const device = await launchDevice("agent");
