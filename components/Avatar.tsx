@@ -7,7 +7,7 @@ import { RADIUS } from "@/constants/layout";
 interface Props {
   name: string;
   fill?: FillName;
-  size?: number;
+  size: number;
 }
 
 function getInitials(name: string): string {
@@ -15,7 +15,7 @@ function getInitials(name: string): string {
   return (firstInitial + (otherInitials.at(-1) ?? "")).toUpperCase();
 }
 
-export function Avatar({ name, fill = "blue", size = 48 }: Props): ReactNode {
+export function Avatar({ name, fill = "blue", size }: Props): ReactNode {
   const { surface, content } = FILLS[fill];
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: surface }]}>

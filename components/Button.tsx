@@ -4,6 +4,7 @@ import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import { FILLS, type Fill, type ThemeColors } from "@/constants/colors";
 import { BUTTON_HEIGHT, EDGE_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 const VARIANT_FILLS = { primary: FILLS.blue, success: FILLS.green, destructive: FILLS.red };
@@ -66,7 +67,12 @@ export function Button({
           >
             <View style={[styles.content, isBusy && styles.hidden]}>
               {icon ? <Icon name={icon} size={BUTTON_ICON_SIZE} color={content} /> : null}
-              <AppText variant="headline" isCentered style={[styles.label, { color: content }]}>
+              <AppText
+                variant="headline"
+                isCentered
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={[styles.label, { color: content }]}
+              >
                 {label}
               </AppText>
             </View>

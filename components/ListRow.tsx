@@ -10,7 +10,11 @@ import {
 import { AppText } from "@/components/AppText";
 import type { ColorName } from "@/constants/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "@/constants/layout";
+import { useScaledWindowWidth } from "@/hooks/useScaledWindowWidth";
 import { useTheme } from "@/hooks/useTheme";
+
+/** In a narrower window, an `accessory` beside the text would break its words. */
+const MIN_INLINE_ACCESSORY_WIDTH = 300;
 
 interface Props extends AccessibilityProps {
   /** A string gets the standard title style. */
@@ -18,6 +22,8 @@ interface Props extends AccessibilityProps {
   subtitle?: ReactNode;
   titleColor?: ColorName;
   leading?: ReactNode;
+  /** A pill or a value after the text. It moves below the text at large text sizes. */
+  accessory?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
@@ -28,12 +34,14 @@ export function ListRow({
   subtitle,
   titleColor,
   leading,
+  accessory,
   trailing,
   onPress,
   style,
   ...accessibilityProps
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const isAccessoryInline = useScaledWindowWidth() >= MIN_INLINE_ACCESSORY_WIDTH;
   const content = (
     <>
       {leading}
@@ -50,7 +58,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {accessory && !isAccessoryInline ? <View style={styles.stackedAccessory}>{accessory}</View> : null}
       </View>
+      {isAccessoryInline ? accessory : null}
       {trailing}
     </>
   );
@@ -84,4 +94,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   text: { flex: 1 },
+  stackedAccessory: { alignItems: "flex-start", paddingTop: SPACING.xs },
 });

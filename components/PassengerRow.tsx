@@ -66,7 +66,8 @@ export function PassengerRow({ entry, onPress, isCabinHidden = false, style }: P
       leading={<StatusDot status={entry.status} />}
       title={<PassengerName names={entry} />}
       subtitle={subtitle}
-      trailing={pillProps ? <Pill {...pillProps} /> : <Icon name="chevron-forward" />}
+      accessory={pillProps ? <Pill {...pillProps} /> : null}
+      trailing={pillProps ? null : <Icon name="chevron-forward" />}
       onPress={() => onPress(entry)}
       style={style}
     />

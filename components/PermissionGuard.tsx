@@ -1,8 +1,5 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
+import { UnavailableScreen } from "@/components/UnavailableScreen";
 import type { Permission } from "@/domain/permissions";
 import { usePermission } from "@/hooks/useSession";
 
@@ -18,15 +15,10 @@ export function PermissionGuard({ permission, children }: Props): ReactNode {
     return children;
   }
   return (
-    <Screen>
-      <EmptyState
-        icon="lock-closed"
-        fill="slate"
-        title="Not available for your role"
-        message="Ask an administrator to do this, or to change your role."
-      >
-        <Button label="Go to voyages" onPress={() => router.dismissTo("/")} />
-      </EmptyState>
-    </Screen>
+    <UnavailableScreen
+      icon="lock-closed"
+      title="Not available for your role"
+      message="Ask an administrator to do this, or to change your role."
+    />
   );
 }

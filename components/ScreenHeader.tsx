@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 
 const EXIT_BUTTONS = {
   back: { label: "Back", icon: "chevron-back" },
@@ -24,11 +25,21 @@ export function ScreenHeader({ title, subtitle, exitKind = "back", trailing }: P
     <View style={styles.header}>
       <IconButton {...EXIT_BUTTONS[exitKind]} onPress={router.back} />
       <View style={styles.text}>
-        <AppText role="heading" variant="headline" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="headline"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
         {typeof subtitle === "string" ? (
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : (

@@ -5,6 +5,8 @@ import type { Status, StatusReason } from "@/domain/schemas/status";
 
 export const APP_NAME = "Pierside";
 
+export const TOO_MANY_ATTEMPTS_MESSAGE = "Too many attempts. Wait a few minutes and try again.";
+
 export const ROLE_LABELS: Record<Role, string> = {
   agent: "Agent",
   supervisor: "Supervisor",

@@ -25,7 +25,7 @@ export function CountryField({ name, suggestedCode, autoFocus = false, ...texts 
     field: { value, onChange },
     fieldState: { error },
   } = useController({ name });
-  const { viewRef, isFocused, clearFocus } = useAutoFocus(autoFocus, texts.label);
+  const { viewRef, isFocused } = useAutoFocus(autoFocus, texts.label);
   const text = value ? formatCountry(value) : "Choose a country";
 
   function openPicker(): void {
@@ -46,7 +46,6 @@ export function CountryField({ name, suggestedCode, autoFocus = false, ...texts 
         aria-label={texts.label}
         aria-valuetext={text}
         onPress={openPicker}
-        onBlur={clearFocus}
         style={({ pressed }) => [
           styles.box,
           isFocused

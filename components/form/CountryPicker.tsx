@@ -13,6 +13,7 @@ import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
 import { ICON_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { type Country, searchCountries } from "@/formatting/searchCountries";
+import { useIsMotionReduced } from "@/hooks/useIsMotionReduced";
 import { useTheme } from "@/hooks/useTheme";
 
 interface Props {
@@ -54,6 +55,7 @@ function CountryRow({ country: { code, name }, isSelected, onSelect }: RowProps)
 /** A full-screen list that is open while it is mounted. */
 export function CountryPicker({ title, selectedCode, suggestedCode, onSelect, onDismiss }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useIsMotionReduced();
   const searchInputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState("");
   const countries = searchCountries(query, selectedCode || suggestedCode);
@@ -66,7 +68,7 @@ export function CountryPicker({ title, selectedCode, suggestedCode, onSelect, on
 
   return (
     <Modal
-      animationType="slide"
+      animationType={isMotionReduced ? "fade" : "slide"}
       statusBarTranslucent
       navigationBarTranslucent
       onShow={() => searchInputRef.current?.focus()}

@@ -29,14 +29,14 @@ export function Input({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
+  const backgroundColor = isFocused ? colors.background : colors.card;
   const frameStyle = {
-    backgroundColor: isFocused ? colors.background : colors.card,
     borderColor: isInvalid ? colors.red : validBorderColor,
     borderWidth: isFocused || isInvalid ? 2 : 1,
   };
 
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, { backgroundColor }]}>
       <View style={[styles.frame, frameStyle]} />
       {icon ? (
         <View style={styles.icon}>
@@ -74,11 +74,11 @@ export function Input({
 const HORIZONTAL_PADDING = SPACING.md + SPACING.xxs;
 
 const styles = StyleSheet.create({
-  box: { flexDirection: "row", alignItems: "center" },
-  frame: { position: "absolute", inset: 0, borderRadius: RADIUS.input },
+  box: { flexDirection: "row", alignItems: "center", borderRadius: RADIUS.input },
+  // The border is an overlay, so that a change of its width does not move the text.
+  frame: { position: "absolute", inset: 0, borderRadius: RADIUS.input, pointerEvents: "none" },
   icon: { position: "absolute", left: HORIZONTAL_PADDING },
   input: {
-    position: "relative",
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE + SPACING.xxs,

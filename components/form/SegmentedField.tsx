@@ -17,10 +17,10 @@ export function SegmentedField({ name, options, autoFocus = false, ...texts }: P
     field: { value, onChange },
     fieldState: { error },
   } = useController({ name });
-  const { viewRef, isFocused, clearFocus } = useAutoFocus(autoFocus, texts.label);
+  const { viewRef, isFocused } = useAutoFocus(autoFocus, texts.label);
   return (
     <FieldLayout {...texts} error={error?.message}>
-      <View ref={viewRef} collapsable={false} tabIndex={-1} onBlur={clearFocus}>
+      <View ref={viewRef} collapsable={false}>
         <SegmentedControl
           label={texts.label}
           options={options}

@@ -6,7 +6,6 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 interface AutoFocus {
   viewRef: RefObject<View | null>;
   isFocused: boolean;
-  clearFocus: () => void;
 }
 
 /** Implements `autoFocus` for a control without a text input. Focus ends when a text input opens the keyboard. */
@@ -16,19 +15,16 @@ export function useAutoFocus(autoFocus: boolean, label: string): AutoFocus {
   const [isFocused, setIsFocused] = useState(autoFocus);
   useAnnouncement(isFocused ? label : null);
 
-  const focusView = useEffectEvent((view: View) => {
-    view.focus();
-    scrollToView?.(view);
-  });
+  const revealView = useEffectEvent((view: View) => scrollToView?.(view));
 
   useEffect(() => {
     if (!(isFocused && viewRef.current)) {
       return;
     }
-    focusView(viewRef.current);
+    revealView(viewRef.current);
     const subscription = Keyboard.addListener("keyboardDidShow", () => setIsFocused(false));
     return () => subscription.remove();
   }, [isFocused]);
 
-  return { viewRef, isFocused, clearFocus: () => setIsFocused(false) };
+  return { viewRef, isFocused };
 }

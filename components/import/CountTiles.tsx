@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { OUTCOME_LABELS } from "@/components/import/rowFilters";
 import { StatusDot } from "@/components/StatusDot";
@@ -8,12 +8,13 @@ import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import type { ImportResult } from "@/domain/schemas/passengerImport";
 import type { Status } from "@/domain/schemas/status";
 import { formatCount } from "@/formatting/counts";
+import { useScaledWindowWidth } from "@/hooks/useScaledWindowWidth";
 
 /** A narrower window or a larger count puts the tiles in two rows. */
 const SINGLE_ROW_LIMITS = { minWindowWidth: 360, maxCount: 9999 };
 
 export function CountTiles({ counts }: Pick<ImportResult, "counts">): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const windowWidth = useScaledWindowWidth();
   const tiles: { label: string; count: number; status?: Status }[] = [
     { label: OUTCOME_LABELS.created, count: counts.created },
     { label: OUTCOME_LABELS.updated, count: counts.updated },
@@ -21,7 +22,7 @@ export function CountTiles({ counts }: Pick<ImportResult, "counts">): ReactNode 
     { label: OUTCOME_LABELS.rejected, count: counts.rejected, status: "red" },
   ];
   const { minWindowWidth, maxCount } = SINGLE_ROW_LIMITS;
-  const fitsSingleRow = width / fontScale >= minWindowWidth && tiles.every(({ count }) => count <= maxCount);
+  const fitsSingleRow = windowWidth >= minWindowWidth && tiles.every(({ count }) => count <= maxCount);
 
   return (
     <View style={styles.tiles}>

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from "react";
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { VoyageMenu } from "@/components/manifest/VoyageMenu";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SyncPill } from "@/components/SyncPill";
 import { SPACING } from "@/constants/layout";
 import type { VoyageDetails } from "@/database/queries/voyages";
+import { useScaledWindowWidth } from "@/hooks/useScaledWindowWidth";
 import { usePermission } from "@/hooks/useSession";
 
 /** The width at which the title, the sync pill and the menu button fit in one row, at the default text size. */
@@ -14,18 +15,14 @@ const MIN_SINGLE_ROW_WIDTH = 360;
 export function ManifestHeader({ details }: { details: VoyageDetails }): ReactNode {
   const { name, ship } = details.voyage;
   const canManageVoyages = usePermission("manageVoyages");
-  const { width, fontScale } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
+  const isSingleRow = useScaledWindowWidth() >= MIN_SINGLE_ROW_WIDTH;
 
   function openMenu(): void {
     Keyboard.dismiss();
     setIsMenuOpen(true);
   }
 
-  if (!canManageVoyages) {
-    return <ScreenHeader title={name} subtitle={ship} trailing={<SyncPill />} />;
-  }
   return (
     <>
       <ScreenHeader
@@ -42,13 +39,15 @@ export function ManifestHeader({ details }: { details: VoyageDetails }): ReactNo
         trailing={
           <>
             {isSingleRow ? <SyncPill /> : null}
-            <View style={styles.menuButton}>
-              <IconButton
-                label="Manage voyage"
-                icon="ellipsis-horizontal-circle-outline"
-                onPress={openMenu}
-              />
-            </View>
+            {canManageVoyages ? (
+              <View style={styles.menuButton}>
+                <IconButton
+                  label="Manage voyage"
+                  icon="ellipsis-horizontal-circle-outline"
+                  onPress={openMenu}
+                />
+              </View>
+            ) : null}
           </>
         }
       />

@@ -85,7 +85,7 @@ export function SearchResultCard({ result: { passenger, voyage }, terms }: Props
               </AppText>
             }
             subtitle={dateRange}
-            trailing={<Pill {...pillProps} />}
+            accessory={<Pill {...pillProps} />}
             style={styles.voyageRow}
           />
         </Group>

@@ -34,14 +34,12 @@ export function AppearanceRow(): ReactNode {
       <ListRow
         leading={<IconTile icon="contrast" fill="indigo" />}
         title="Appearance"
-        trailing={
-          <>
-            <AppText variant="secondary" color="secondaryText">
-              {OPTIONS.find(({ value }) => value === appearance)?.title}
-            </AppText>
-            <Icon name="chevron-forward" />
-          </>
+        accessory={
+          <AppText variant="secondary" color="secondaryText">
+            {OPTIONS.find(({ value }) => value === appearance)?.title}
+          </AppText>
         }
+        trailing={<Icon name="chevron-forward" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen ? (

@@ -7,6 +7,8 @@ import { Banner } from "@/components/Banner";
 import { FormScreen } from "@/components/form/FormScreen";
 import { getNextKeyProps } from "@/components/form/getNextKeyProps";
 import { PasswordField } from "@/components/form/PasswordField";
+import { OfflineBanner } from "@/components/OfflineBanner";
+import { TOO_MANY_ATTEMPTS_MESSAGE } from "@/constants/labels";
 import { passwordFormSchema } from "@/domain/schemas/passwordForm";
 import { MIN_PASSWORD_LENGTH } from "@/domain/schemas/staffUser";
 import { useAdapters } from "@/hooks/useServices";
@@ -15,10 +17,7 @@ import { useSyncFailure } from "@/hooks/useSyncFailure";
 
 const FIELD_ERRORS = {
   wrongPassword: { name: "currentPassword", message: "This is not your current password" },
-  tooManyAttempts: {
-    name: "currentPassword",
-    message: "Too many attempts. Wait a few minutes and try again.",
-  },
+  tooManyAttempts: { name: "currentPassword", message: TOO_MANY_ATTEMPTS_MESSAGE },
 } as const;
 
 export function ChangePasswordForm(): ReactNode {
@@ -45,12 +44,7 @@ export function ChangePasswordForm(): ReactNode {
       }}
     >
       {isOffline ? (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline"
-          title="You’re offline."
-          message="Connect to change your password."
-        />
+        <OfflineBanner message="Connect to change your password." />
       ) : (
         <Banner
           icon="phone-portrait"

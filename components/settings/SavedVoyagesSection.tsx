@@ -24,7 +24,7 @@ export function SavedVoyagesSection(): ReactNode {
             leading={<VoyageTile voyageId={voyage.id} size={40} />}
             title={voyage.name}
             subtitle={`${formatDateRange(voyage)} · ${formatQuantity(voyage.counts.total, "passenger")}`}
-            trailing={voyage.downloadState === "partial" ? <Pill label="Incomplete" tone="neutral" /> : null}
+            accessory={voyage.downloadState === "partial" ? <Pill label="Incomplete" tone="neutral" /> : null}
           />
         ))}
       </Group>

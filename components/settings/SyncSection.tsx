@@ -6,6 +6,7 @@ import { Banner } from "@/components/Banner";
 import { Group } from "@/components/Group";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { PillButton } from "@/components/PillButton";
 import { RejectedChangeRow } from "@/components/settings/RejectedChangeRow";
 import { listRejectedChanges } from "@/database/queries/rejectedChanges";
@@ -34,7 +35,7 @@ function SyncStatusRow({ pendingCount }: Props): ReactNode {
       subtitle={
         lastSyncAt ? `Last synced ${formatShortTimestamp(lastSyncAt, currentTime)}` : "Not synced yet"
       }
-      trailing={
+      accessory={
         <PillButton label={syncCommand.isRunning ? "Syncing…" : "Sync now"} onPress={syncCommand.run} />
       }
     />
@@ -55,7 +56,7 @@ export function SyncSection({ pendingCount }: Props): ReactNode {
           <ListRow
             title={`${formatQuantity(rejectedChanges.length, "change")} refused`}
             titleColor="red"
-            trailing={<PillButton label="Retry all" icon="refresh" onPress={retryAllCommand.run} />}
+            accessory={<PillButton label="Retry all" icon="refresh" onPress={retryAllCommand.run} />}
           />
         ) : null}
         {rejectedChanges.slice(0, MAX_LISTED_CHANGE_COUNT).map((rejectedChange) => (
@@ -63,11 +64,7 @@ export function SyncSection({ pendingCount }: Props): ReactNode {
         ))}
       </Group>
       {lastResult === "offline" ? (
-        <Banner
-          icon="cloud-offline"
-          title="You’re offline."
-          message="Keep boarding. Everything is saved on this phone and syncs by itself."
-        />
+        <OfflineBanner message="Keep boarding. Everything is saved on this phone and syncs by itself." />
       ) : null}
       {lastResult === "failed" ? (
         <Banner

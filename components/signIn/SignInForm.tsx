@@ -6,20 +6,23 @@ import { signIn } from "@/commands/sessionCommands";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { EmailField } from "@/components/form/EmailField";
+import { getNextKeyProps } from "@/components/form/getNextKeyProps";
 import { PasswordField } from "@/components/form/PasswordField";
-import { TextField } from "@/components/form/TextField";
 import { Icon } from "@/components/Icon";
 import { SessionEndBanner } from "@/components/signIn/SessionEndBanner";
+import { TOO_MANY_ATTEMPTS_MESSAGE } from "@/constants/labels";
 import { CONTENT_COLUMN, ICON_SIZE, SPACING } from "@/constants/layout";
 import { loginRequestSchema } from "@/domain/schemas/api";
 import { describeError } from "@/hooks/describeError";
 import { useCommand } from "@/hooks/useCommand";
+import { useAdapters } from "@/hooks/useServices";
 import { OFFLINE_ACCESS_HOURS } from "@/sync/createSessionManager";
 import { ApiError } from "@/sync/errors";
 
 const ERROR_MESSAGES: Record<string, string> = {
   invalidCredentials: "Wrong e-mail or password",
-  tooManyAttempts: "Too many attempts. Wait a few minutes and try again.",
+  tooManyAttempts: TOO_MANY_ATTEMPTS_MESSAGE,
 };
 
 function describeSignInError(error: unknown): string {
@@ -27,13 +30,17 @@ function describeSignInError(error: unknown): string {
 }
 
 export function SignInForm(): ReactNode {
+  const { haptics } = useAdapters();
   const form = useForm({
     resolver: zodResolver(loginRequestSchema),
     defaultValues: { email: "", password: "" },
   });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const signInCommand = useCommand(signIn, {
-    onError: (error) => setErrorMessage(describeSignInError(error)),
+    onError: (error) => {
+      haptics.playFeedback("error");
+      setErrorMessage(describeSignInError(error));
+    },
   });
 
   const submitForm = form.handleSubmit((credentials) => {
@@ -48,19 +55,7 @@ export function SignInForm(): ReactNode {
       </AppText>
       <SessionEndBanner />
       <FormProvider {...form}>
-        <TextField
-          name="email"
-          label="E-mail"
-          icon="mail-outline"
-          placeholder="name@company.com"
-          inputMode="email"
-          autoComplete="username"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus("password")}
-        />
+        <EmailField autoComplete="username" {...getNextKeyProps(() => form.setFocus("password"))} />
         <PasswordField
           name="password"
           label="Password"
@@ -74,7 +69,7 @@ export function SignInForm(): ReactNode {
       <View style={styles.footnote}>
         <Icon name="cloud-offline-outline" size={ICON_SIZE.sm} />
         <AppText variant="caption" color="secondaryText" isCentered style={styles.footnoteText}>
-          Works offline for {OFFLINE_ACCESS_HOURS} hours after you sign in
+          Works offline for {OFFLINE_ACCESS_HOURS} hours after&nbsp;you&nbsp;sign&nbsp;in
         </AppText>
       </View>
     </View>

@@ -1,10 +1,7 @@
-import { router } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { PermissionGuard } from "@/components/PermissionGuard";
-import { Screen } from "@/components/Screen";
 import { StaffLoader } from "@/components/staff/StaffLoader";
+import { UnavailableScreen } from "@/components/UnavailableScreen";
 import { isLastActiveAdmin } from "@/domain/administrators";
 import type { StaffUser } from "@/domain/schemas/staffUser";
 import { useSession } from "@/hooks/useSession";
@@ -22,16 +19,12 @@ interface Props {
 
 function AccountNotFound(): ReactNode {
   return (
-    <Screen>
-      <EmptyState
-        icon="person-remove"
-        fill="slate"
-        title="Account not found"
-        message="Choose an account from the list."
-      >
-        <Button label="Go to staff accounts" onPress={() => router.dismissTo("/accounts")} />
-      </EmptyState>
-    </Screen>
+    <UnavailableScreen
+      icon="person-remove"
+      title="Account not found"
+      message="Choose an account from the list."
+      exitLink={{ label: "Go to staff accounts", path: "/accounts" }}
+    />
   );
 }
 

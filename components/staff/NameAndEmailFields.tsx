@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useFormContext } from "react-hook-form";
+import { EmailField } from "@/components/form/EmailField";
 import { getNextKeyProps } from "@/components/form/getNextKeyProps";
 import { TextField } from "@/components/form/TextField";
 
@@ -30,15 +31,8 @@ export function NameAndEmailFields({ autoFocus, nextField }: Props): ReactNode {
         autoCorrect={false}
         {...getNextKeyProps(() => setFocus("email"))}
       />
-      <TextField
-        name="email"
-        label="E-mail"
-        icon="mail-outline"
-        placeholder="name@company.com"
-        inputMode="email"
-        autoCapitalize="none"
+      <EmailField
         autoComplete="off"
-        autoCorrect={false}
         {...(nextField ? getNextKeyProps(() => setFocus(nextField)) : { enterKeyHint: "done" })}
       />
     </>

@@ -6,7 +6,6 @@ import { Button } from "@/components/Button";
 import { Group } from "@/components/Group";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
-import { Pill } from "@/components/Pill";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
@@ -32,15 +31,10 @@ function StaffRow({ user }: { user: StaffUser }): ReactNode {
     <ListRow
       aria-label={[displayName, active ? ROLE_LABELS[role] : "Deactivated", email].join(". ")}
       leading={<Avatar name={displayName} fill={getUserFill(user)} size={44} />}
-      title={displayName}
+      title={isOwnAccount ? `${displayName} (you)` : displayName}
       titleColor={active ? "text" : "secondaryText"}
       subtitle={email}
-      trailing={
-        <>
-          {isOwnAccount ? <Pill label="You" /> : null}
-          <Icon name="chevron-forward" />
-        </>
-      }
+      trailing={<Icon name="chevron-forward" />}
       onPress={() => router.navigate(`/accounts/${id}`)}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Banner } from "@/components/Banner";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { useStaffUsers } from "@/hooks/useStaffUsers";
 import { NetworkError } from "@/sync/errors";
 
@@ -7,11 +7,6 @@ import { NetworkError } from "@/sync/errors";
 export function StaffOfflineBanner(): ReactNode {
   const { error, isRefetchError } = useStaffUsers();
   return isRefetchError && error instanceof NetworkError ? (
-    <Banner
-      tone="neutral"
-      icon="cloud-offline"
-      title="You’re offline."
-      message="Connect to change accounts."
-    />
+    <OfflineBanner message="Connect to change accounts." />
   ) : null;
 }
