@@ -2,6 +2,7 @@ import {
   captureException,
   createReactNativeRewriteFrames,
   dedupeIntegration,
+  type Event,
   init as initializeSentry,
   type ReactNativeOptions,
   reactNativeErrorHandlersIntegration,
@@ -14,6 +15,11 @@ import { buildAllowedEvent } from "@/adapters/crashReports/buildAllowedEvent";
 import type { CrashReporter } from "@/adapters/interfaces/crashReporter";
 
 const httpErrorSchema = z.object({ statusCode: z.int().min(100).max(599) });
+
+/** The SDK reports a failure of its own processing as a new event, which bypasses `beforeSend`. */
+function dropInternalEvent(event: Event): Event | null {
+  return event.exception?.values?.some(({ mechanism }) => mechanism?.type === "internal") ? null : event;
+}
 
 /** Also reports unhandled errors and rejections. Without `dsn`, Sentry is not initialized. */
 export function createCrashReporter(options: Pick<ReactNativeOptions, "dsn" | "transport">): CrashReporter {
@@ -30,6 +36,7 @@ export function createCrashReporter(options: Pick<ReactNativeOptions, "dsn" | "t
     sendClientReports: false,
     defaultIntegrations: false,
     integrations: [
+      { name: "DropInternalEvents", processEvent: dropInternalEvent },
       reactNativeErrorHandlersIntegration(),
       createReactNativeRewriteFrames(),
       dedupeIntegration(),

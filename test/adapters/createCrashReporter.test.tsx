@@ -1,6 +1,6 @@
 // Runs the real Sentry SDK, with a transport that records the request bodies.
 import { createTransport } from "@sentry/core";
-import { addBreadcrumb, close, flush, setExtra, setTag, setUser } from "@sentry/react-native";
+import { addBreadcrumb, close, flush, getClient, setExtra, setTag, setUser } from "@sentry/react-native";
 import { createCrashReporter } from "@/adapters/crashReports/createCrashReporter";
 import { ApiError } from "@/sync/errors";
 
@@ -90,6 +90,16 @@ describe("createCrashReporter", () => {
     const sentText = await getSentText();
     expect(sentText).toContain('"source":"command"');
     expect(sentText).not.toContain(DOC_NUMBER);
+  });
+
+  it("sends nothing when the SDK fails to process an event", async () => {
+    const { reporter, getSentText } = startReporter();
+    const processEvent = jest.fn((event) => event).mockRejectedValueOnce(new Error(DOC_NUMBER));
+    getClient().addEventProcessor(processEvent);
+
+    reporter.reportError(new Error("Failed"), "command");
+
+    expect(await getSentText()).toBe("");
   });
 
   it("sends nothing without a DSN", async () => {
