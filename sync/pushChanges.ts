@@ -11,7 +11,11 @@ import { replayQueuedChanges } from "@/database/replayQueuedChanges";
 import { saveServerVoyage } from "@/database/savePulledRecords";
 import type { Connection } from "@/database/schema";
 import { MAX_PUSH_CHANGE_COUNT, type PushResult, pushResponseSchema } from "@/domain/schemas/api";
-import { getPassengerAction, type PendingChange } from "@/domain/schemas/pendingChange";
+import {
+  findRequestedBookingCode,
+  getPassengerAction,
+  type PendingChange,
+} from "@/domain/schemas/pendingChange";
 import { isInternalServerError, isPermanentApiError } from "@/sync/errors";
 import type { SyncContext } from "@/sync/types";
 
@@ -22,6 +26,10 @@ const PUSH_TIMEOUT_MS = 30_000;
 const BATCH_SIZE_DIVISOR = 4;
 /** Limits the requests of one sync when the server fails on every change. */
 const MAX_SKIPPED_CHANGE_COUNT = 10;
+
+function isBookingCodeEdit(change: PendingChange): boolean {
+  return getPassengerAction(change) === "edit" && findRequestedBookingCode(change) !== undefined;
+}
 
 /** Returns the oldest pushable changes that fit one request, and always at least one if there is any. */
 async function readBatch(connection: Connection, skippedIds: string[]): Promise<PendingChange[]> {
@@ -38,6 +46,10 @@ async function readBatch(connection: Connection, skippedIds: string[]): Promise<
       break;
     }
     batch.push(change);
+    // The server can reject this edit, then apply it over a later edit when the request is repeated.
+    if (isBookingCodeEdit(change)) {
+      break;
+    }
   }
   return batch;
 }

@@ -73,6 +73,12 @@ export function getPassengerId(change: PassengerChange): string {
   return change.entity === "passenger" ? change.entityId : change.payload.passengerId;
 }
 
+/** Returns the booking code that a passenger create or edit assigns. */
+export function findRequestedBookingCode(change: PendingChange): string | undefined {
+  const isPassengerUpsert = change.entity === "passenger" && change.op === "upsert";
+  return isPassengerUpsert && "fields" in change.payload ? change.payload.fields.bookingCode : undefined;
+}
+
 /** Returns the `action` of a passenger upsert, or `null` for any other change. */
 export function getPassengerAction(change: PendingChange): PassengerPayload["action"] | null {
   return change.entity === "passenger" && change.op === "upsert" ? change.payload.action : null;

@@ -4,7 +4,7 @@ import type { ChangeResult } from "@/domain/changes/types";
 import type { IsoDate } from "@/domain/dates";
 import { assertChangePermitted } from "@/domain/permissions";
 import type { PushResult } from "@/domain/schemas/api";
-import { getPassengerId, type PendingChange } from "@/domain/schemas/pendingChange";
+import { findRequestedBookingCode, getPassengerId, type PendingChange } from "@/domain/schemas/pendingChange";
 import { ChangeRejectedError } from "@/domain/schemas/rejection";
 import type { StaffUser } from "@/domain/schemas/staffUser";
 import type { AppliedChange, LookupKeys, VoyageStorage, VoyageTransaction } from "@/server/storage/types";
@@ -24,11 +24,6 @@ type AcceptedResult = Pick<ChangeResult, "outcome" | "record">;
 /** Returns the date in UTC+14, so that no device's current date counts as the future. */
 function getLatestCurrentDate(): IsoDate {
   return addHours(Date.now(), MAX_UTC_OFFSET_HOURS).toISOString().slice(0, "YYYY-MM-DD".length);
-}
-
-function findRequestedBookingCode(change: PendingChange): string | undefined {
-  const isPassengerUpsert = change.entity === "passenger" && change.op === "upsert";
-  return isPassengerUpsert && "fields" in change.payload ? change.payload.fields.bookingCode : undefined;
 }
 
 function collectLookupKeys(changes: PendingChange[]): Required<LookupKeys> {
