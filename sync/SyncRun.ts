@@ -1,7 +1,8 @@
 import { sortBy } from "es-toolkit";
+import { listPushableChanges } from "@/database/changeQueue";
 import { type Feed, listFeeds } from "@/database/listFeeds";
 import { ApiError } from "@/sync/errors";
-import { pullPage } from "@/sync/pullRecords";
+import { pullPages } from "@/sync/pullRecords";
 import { pushChanges } from "@/sync/pushChanges";
 import type { SyncContext } from "@/sync/types";
 
@@ -34,8 +35,8 @@ export class SyncRun {
   }
 
   /**
-   * Pulls the open voyage and `voyageIds` to the end, one page of each in turn. It pushes between
-   * the pages of a download, so that the download delays no check-in in either direction.
+   * Pulls the open voyage and `voyageIds` to the end. Between the pages of a download, it pushes and
+   * polls the open voyage, so that the download delays no check-in in either direction.
    */
   async pullFeeds(voyageIds: string[], pollTimeoutMs?: number): Promise<void> {
     let remainingIds = voyageIds;
@@ -43,7 +44,7 @@ export class SyncRun {
       const feeds = await this.listNextFeeds(remainingIds);
       remainingIds = [];
       for (const feed of feeds) {
-        const { hasMore } = await this.pullNextPage(feed, feed.isDownloaded ? pollTimeoutMs : undefined);
+        const { hasMore } = await this.pullNextPages(feed, feed.isDownloaded ? pollTimeoutMs : undefined);
         if (hasMore) {
           remainingIds.push(feed.voyageId);
           await this.pushQueue();
@@ -64,9 +65,16 @@ export class SyncRun {
     );
   }
 
-  private async pullNextPage(feed: Feed, timeoutMs?: number): Promise<{ hasMore: boolean }> {
+  /** Returns false if a change waits for a push, or another voyage is open and needs its poll. */
+  private async canContinueFeed({ voyageId }: Feed): Promise<boolean> {
+    const changes = await this.context.database.read((connection) => listPushableChanges(connection, 1));
+    const openVoyageId = this.getOpenVoyageId();
+    return changes.length === 0 && (openVoyageId === null || openVoyageId === voyageId);
+  }
+
+  private async pullNextPages(feed: Feed, timeoutMs?: number): Promise<{ hasMore: boolean }> {
     try {
-      const result = await pullPage(this.context, feed, timeoutMs);
+      const result = await pullPages(this.context, feed, () => this.canContinueFeed(feed), timeoutMs);
       this.hasPulledPage = true;
       return result;
     } catch (error) {

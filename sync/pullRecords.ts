@@ -51,16 +51,33 @@ function hasUpdates(page: PassengerPage, feed: Feed): boolean {
   return !feed.isDownloaded || page.passengers.length > 0 || page.voyage.version > feed.voyageVersion;
 }
 
-/** Pulls the next page of `feed`. A page without updates writes nothing, so it causes no render. */
-export async function pullPage(
+/** A page without updates writes nothing, so it causes no render. */
+async function savePage({ database }: SyncContext, feed: Feed, page: PassengerPage | null): Promise<void> {
+  if (page && hasUpdates(page, feed)) {
+    await database.write((connection) => savePassengerPage(connection, page));
+  }
+}
+
+/**
+ * Pulls the next page of `feed`, and further pages while `canContinue` resolves to true.
+ * Each further page is requested while the previous one is saved.
+ */
+export async function pullPages(
   context: SyncContext,
   feed: Feed,
+  canContinue: () => Promise<boolean>,
   timeoutMs = PAGE_TIMEOUT_MS
 ): Promise<{ hasMore: boolean }> {
-  const page = await requestPage(context, feed, timeoutMs);
-  if (page && hasUpdates(page, feed)) {
-    await context.database.write((connection) => savePassengerPage(connection, page));
+  let page = await requestPage(context, feed, timeoutMs);
+  while (page?.hasMore && (await canContinue())) {
+    const request = requestPage(context, { ...feed, cursor: page.nextCursor }, timeoutMs);
+    const write = savePage(context, feed, page);
+    // Neither may outlast the sync when the other fails.
+    await Promise.allSettled([request, write]);
+    await write;
+    page = await request;
   }
+  await savePage(context, feed, page);
   const hasMore = page?.hasMore ?? false;
   if (!hasMore) {
     await requeueUnacknowledgedChanges(context, feed.voyageId);

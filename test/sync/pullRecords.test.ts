@@ -102,6 +102,42 @@ describe("a download of several pages", () => {
     expect((await device.findVoyageDetails(voyageId)).manifestCounts.total).toBe(800);
   });
 
+  it("requests the second page before the first is saved", async () => {
+    const savedCounts: number[] = [];
+    const onChange = jest.fn();
+    device.transport.interceptRequests(getFeedRoute(voyageId), (_request, forwardRequest) => {
+      device.services.database.subscribe(onChange);
+      savedCounts.push(onChange.mock.calls.length);
+      return forwardRequest();
+    });
+
+    await device.synchronize();
+
+    expect(savedCounts).toEqual([0, 0]);
+  });
+
+  it("skips no passenger when the first page cannot be saved", async () => {
+    // Only the first page has enough passengers for an insert of 100 rows.
+    device.adapters.databaseFile.failingSqlPattern = /into "passengers".* values (\([?, ]+\), ){100}/;
+    const failedResult = await device.synchronize();
+    device.adapters.databaseFile.failingSqlPattern = null;
+
+    await device.synchronize();
+
+    expect(failedResult).toBe("failed");
+    expect((await device.findVoyageDetails(voyageId)).manifestCounts.total).toBe(800);
+  });
+
+  it("polls another open voyage between two pages", async () => {
+    setOpenVoyage(device.services, fixture.voyageId);
+
+    await device.synchronize();
+
+    expect(device.transport.listRequests(FEED_ROUTE).map(({ route }) => route)).toEqual(
+      [fixture.voyageId, voyageId, fixture.voyageId, voyageId].map(getFeedRoute)
+    );
+  });
+
   it("pushes a check-in between two pages", async () => {
     device.transport.interceptNextRequest(getFeedRoute(voyageId), async (_request, forwardRequest) => {
       await device.checkInPassenger(fixture.passengerId);

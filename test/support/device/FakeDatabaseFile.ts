@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { attempt } from "es-toolkit";
 import initSqlJs, { type Database } from "sql.js";
 import type { DatabaseFile, SqliteConnection, SqliteValue } from "@/adapters/interfaces/storage";
@@ -19,6 +20,8 @@ function executeStatement<Row>(database: Database, sql: string, parameters: Sqli
 export class FakeDatabaseFile implements DatabaseFile {
   /** Statements that match fail as if the disk were full. */
   failingSqlPattern: RegExp | null = null;
+  /** Lets the event loop run before each statement, as the native module does. */
+  isAsynchronous = false;
   private contents: { database: Database; encryptionKey: string } | null = null;
 
   exists(): boolean {
@@ -33,10 +36,15 @@ export class FakeDatabaseFile implements DatabaseFile {
     }
     const { database } = this.contents;
     return {
-      execute: (sql, parameters) =>
-        this.failingSqlPattern?.test(sql)
-          ? Promise.reject(new Error("database or disk is full"))
-          : Promise.resolve(executeStatement(database, sql, parameters)),
+      execute: async (sql, parameters) => {
+        if (this.isAsynchronous) {
+          await setImmediate();
+        }
+        if (this.failingSqlPattern?.test(sql)) {
+          throw new Error("database or disk is full");
+        }
+        return executeStatement(database, sql, parameters);
+      },
       close() {
         // Closing a connection discards its transaction. The statement fails if there is none.
         attempt(() => database.run("ROLLBACK"));
