@@ -34,6 +34,8 @@ export interface PassportScan {
   repeatLookup(): void;
   choosePassenger(passengerId: string): void;
   saveCheck(result: ComparedScanResult): void;
+  /** Opens the form of `passenger` above their screen, without saving a check. */
+  editRecord(passenger: Passenger): void;
   addPassenger(passport: ScannedPassport): void;
 }
 
@@ -43,6 +45,7 @@ export function usePassportScan({ voyageId, passengerId, returnTo, onExit }: Opt
   const { scanStore } = useServices();
   const [lines, setLines] = useState<readonly string[]>([]);
   const [result, setResult] = useState<MrzScanResult | null>(null);
+  const openRoute = passengerId ? router.dismissTo : router.replace;
 
   function prepareExit(): void {
     setResult(null);
@@ -51,7 +54,6 @@ export function usePassportScan({ voyageId, passengerId, returnTo, onExit }: Opt
 
   function openPassenger(passenger: Passenger): void {
     const passengerPath = getPassengerPath(passenger);
-    const openRoute = passengerId ? router.dismissTo : router.replace;
     prepareExit();
     openRoute(`${passengerPath}?source=mrz`);
     if (returnTo === "chip" && passenger.id === passengerId) {
@@ -104,6 +106,11 @@ export function usePassportScan({ voyageId, passengerId, returnTo, onExit }: Opt
     repeatLookup: () => evaluateCommand.run({ lines, voyageId, passengerId }),
     choosePassenger: (chosenId) => evaluateCommand.run({ lines, voyageId, passengerId: chosenId }),
     saveCheck: saveCommand.run,
+    editRecord(passenger) {
+      prepareExit();
+      openRoute(getPassengerPath(passenger));
+      router.navigate(`${getPassengerPath(passenger)}/edit`);
+    },
     addPassenger(scannedPassport) {
       scanStore.setState({ scannedPassport });
       prepareExit();

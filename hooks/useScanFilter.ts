@@ -17,7 +17,7 @@ export type ScanNotice = "misread" | "previousPassenger" | "repeated";
 interface Options {
   /** `null` while a sheet is open or a lookup is running. */
   activeMode: ScanMode | null;
-  /** The passenger who was just checked in, whose code or passport may still be in view. */
+  /** The passenger whose screen opened the scan, and whose code or passport may still be in view. */
   previousPassenger?: Passenger;
   onBookingCode(text: string): void;
   onMrzLines(lines: readonly string[]): void;

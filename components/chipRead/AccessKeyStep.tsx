@@ -7,6 +7,7 @@ import { AppText } from "@/components/AppText";
 import { Button, ButtonRow } from "@/components/Button";
 import { ChipReadLayout } from "@/components/chipRead/ChipReadLayout";
 import { DateField } from "@/components/form/DateField";
+import { getNextKeyProps } from "@/components/form/getNextKeyProps";
 import { TextField } from "@/components/form/TextField";
 import { HeroCard } from "@/components/HeroCard";
 import { Icon } from "@/components/Icon";
@@ -18,6 +19,7 @@ import { ICON_SIZE, SPACING } from "@/constants/layout";
 import { docNumberSchema, type Passenger } from "@/domain/schemas/passenger";
 import { typedDateSchema } from "@/domain/schemas/typedDate";
 import { formatDate } from "@/formatting/dates";
+import { useAdapters } from "@/hooks/useServices";
 
 const accessKeyFormSchema = z.object({
   docNumber: docNumberSchema,
@@ -35,6 +37,7 @@ interface Props {
 
 export function AccessKeyStep({ passenger, initialValues, onSubmit }: Props): ReactNode {
   const { docNumber, birthDate, docExpiry } = initialValues;
+  const { haptics } = useAdapters();
   const form = useForm({
     resolver: zodResolver(accessKeyFormSchema),
     defaultValues: {
@@ -43,10 +46,13 @@ export function AccessKeyStep({ passenger, initialValues, onSubmit }: Props): Re
       docExpiry: docExpiry ? formatDate(docExpiry) : "",
     },
   });
-  const submitForm = form.handleSubmit((values) => {
-    Keyboard.dismiss();
-    onSubmit(values);
-  });
+  const submitForm = form.handleSubmit(
+    (values) => {
+      Keyboard.dismiss();
+      onSubmit(values);
+    },
+    () => haptics.playFeedback("error")
+  );
 
   return (
     <ChipReadLayout
@@ -84,16 +90,13 @@ export function AccessKeyStep({ passenger, initialValues, onSubmit }: Props): Re
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus("birthDate")}
+            keyboardType="ascii-capable"
+            {...getNextKeyProps(() => form.setFocus("birthDate"))}
           />
           <DateField
             name="birthDate"
             label={FIELD_LABELS.birthDate}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus("docExpiry")}
+            {...getNextKeyProps(() => form.setFocus("docExpiry"))}
           />
           <DateField
             name="docExpiry"

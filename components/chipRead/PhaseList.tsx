@@ -61,14 +61,13 @@ function PhaseRow({ title, state, pill, percentText }: PhaseRowProps): ReactNode
       aria-label={`${title}: ${pill?.label ?? percentText ?? label}`}
       leading={<Icon name={icon} size={ICON_SIZE.lg} color={colors[color]} />}
       title={state === "pending" ? <AppText color="secondaryText">{title}</AppText> : title}
+      accessory={pill ? <Pill {...pill} /> : null}
       trailing={
-        pill ? (
-          <Pill {...pill} />
-        ) : (
+        percentText ? (
           <AppText variant="caption" font="semibold" color="secondaryText" isTabular>
             {percentText}
           </AppText>
-        )
+        ) : null
       }
     />
   );

@@ -13,7 +13,7 @@ import type { Passenger } from "@/domain/schemas/passenger";
 import { useChipRead } from "@/hooks/useChipRead";
 
 const MESSAGES = {
-  waiting: "Rest its upper half on the cover, and slide it slowly.",
+  waiting: "Rest the top of the phone on the cover and slide slowly.",
   reading: "Hold it flat against the passport until it buzzes.",
   resuming: "It moved. The read continues where it stopped.",
 };

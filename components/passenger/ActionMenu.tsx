@@ -1,48 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { deletePassenger } from "@/commands/passengerCommands";
+import { ActionRow } from "@/components/ActionRow";
 import { Group } from "@/components/Group";
-import { Icon, type IconName } from "@/components/Icon";
-import { IconTile } from "@/components/IconTile";
-import { ListRow } from "@/components/ListRow";
 import { SheetHeading } from "@/components/SheetHeading";
-import type { FillName } from "@/constants/colors";
 import { REJECTION_LABELS } from "@/constants/labels";
 import type { PassengerDetails } from "@/database/queries/passengerDetails";
 import { formatCabin, formatFullName } from "@/formatting/passengers";
 import { useCommand } from "@/hooks/useCommand";
 import { useAdapters } from "@/hooks/useServices";
 import { usePermission } from "@/hooks/useSession";
-
-interface ActionRowProps {
-  title: string;
-  description: string;
-  icon: IconName;
-  fill: FillName;
-  /** Disables the row, and replaces `description`. */
-  disabledReason?: string | null;
-  onPress: () => void;
-}
-
-function ActionRow({ title, description, icon, fill, disabledReason, onPress }: ActionRowProps): ReactNode {
-  const isDisabled = Boolean(disabledReason);
-  const subtitle = disabledReason ?? description;
-  return (
-    <ListRow
-      accessible
-      role="button"
-      aria-label={title}
-      aria-disabled={isDisabled}
-      accessibilityHint={subtitle}
-      title={title}
-      titleColor={isDisabled ? "secondaryText" : "text"}
-      subtitle={subtitle}
-      leading={<IconTile icon={icon} fill={isDisabled ? "slate" : fill} />}
-      trailing={<Icon name={isDisabled ? "lock-closed" : "chevron-forward"} />}
-      onPress={isDisabled ? undefined : onPress}
-    />
-  );
-}
 
 interface Props {
   details: PassengerDetails;

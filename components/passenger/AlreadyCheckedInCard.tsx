@@ -5,6 +5,7 @@ import { HeroCard } from "@/components/HeroCard";
 import { IconTile } from "@/components/IconTile";
 import { FILLS } from "@/constants/colors";
 import { SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import type { Passenger } from "@/domain/schemas/passenger";
 import { describeCheckIn } from "@/formatting/boarding";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -24,10 +25,20 @@ export function AlreadyCheckedInCard({ passenger }: { passenger: Passenger }): R
       <HeroCard fill="amber" contentStyle={styles.card}>
         <IconTile icon="hand-left" fill="navy" size={48} />
         <View style={styles.summary}>
-          <AppText role="heading" variant="title" style={styles.text}>
+          <AppText
+            role="heading"
+            variant="title"
+            style={styles.text}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {TITLE}
           </AppText>
-          <AppText variant="secondary" font="semibold" style={styles.text}>
+          <AppText
+            variant="secondary"
+            font="semibold"
+            style={styles.text}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {checkInText}
           </AppText>
         </View>

@@ -74,7 +74,7 @@ function RulesRow({ details: { passenger, voyage, signatures } }: Props): ReactN
     <ChecklistRow
       {...RULES_ROW}
       subtitle={`Version ${signature.rulesVersion} ${signedText} · ${formatShortTimestamp(signature.signedAt, now)}`}
-      trailing={<SignatureThumbnail strokesSvg={signature.strokesSvg} />}
+      accessory={<SignatureThumbnail strokesSvg={signature.strokesSvg} />}
     />
   );
 }

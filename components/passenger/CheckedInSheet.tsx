@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
-import { Group } from "@/components/Group";
 import { PassengerRow } from "@/components/PassengerRow";
 import { openNextScan, returnToManifest } from "@/components/passenger/navigation";
+import { PagedEntryGroup } from "@/components/passenger/PagedEntryGroup";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
 import { SheetHeading } from "@/components/SheetHeading";
@@ -71,16 +71,12 @@ export function CheckedInSheet({ passenger, onClose }: Props): ReactNode {
       />
       {cabinMates.length > 0 ? (
         <Section title="Same cabin">
-          <Group>
-            {cabinMates.map((entry) => (
-              <PassengerRow
-                key={entry.passengerId}
-                entry={entry}
-                isCabinHidden
-                onPress={handleCabinMatePress}
-              />
-            ))}
-          </Group>
+          <PagedEntryGroup
+            entries={cabinMates}
+            renderEntry={(entry) => (
+              <PassengerRow entry={entry} isCabinHidden onPress={handleCabinMatePress} />
+            )}
+          />
         </Section>
       ) : null}
     </Sheet>

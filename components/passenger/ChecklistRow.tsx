@@ -17,11 +17,21 @@ interface Props {
   fill: FillName;
   /** Names what `onPress` does. */
   action?: PillProps;
+  accessory?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
 }
 
-export function ChecklistRow({ title, subtitle, icon, fill, action, trailing, onPress }: Props): ReactNode {
+export function ChecklistRow({
+  title,
+  subtitle,
+  icon,
+  fill,
+  action,
+  accessory,
+  trailing,
+  onPress,
+}: Props): ReactNode {
   return (
     <ListRow
       accessible
@@ -29,7 +39,8 @@ export function ChecklistRow({ title, subtitle, icon, fill, action, trailing, on
       title={title}
       subtitle={subtitle}
       leading={<IconTile icon={icon} fill={fill} />}
-      trailing={action ? <Pill {...action} /> : trailing}
+      accessory={action ? <Pill {...action} /> : accessory}
+      trailing={trailing}
       onPress={onPress}
     />
   );

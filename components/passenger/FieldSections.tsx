@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Group } from "@/components/Group";
-import { FieldRow, MissingFieldRow } from "@/components/passenger/FieldRow";
 import { openEditForm } from "@/components/passenger/navigation";
+import { MissingValueRow, ValueRow } from "@/components/passenger/ValueRow";
 import { Section } from "@/components/Section";
 import { FIELD_LABELS } from "@/constants/labels";
 import type { PassengerDetails } from "@/database/queries/passengerDetails";
@@ -27,15 +27,15 @@ function PassengerFieldRow({ details, field }: Props & { field: PassengerField }
   const label = FIELD_LABELS[field];
   const value = passenger[field];
   if (getMissingFields(passenger).some((missingField) => missingField === field)) {
-    return <MissingFieldRow label={label} onPress={() => openEditForm(passenger, field)} />;
+    return <MissingValueRow label={label} onPress={() => openEditForm(passenger, field)} />;
   }
   const text = value && formatFieldValue(field, value);
   if (field === "birthDate" && value) {
     // A birthDate can be later than the startDate of a past voyage.
     const age = Math.max(0, calculateAge(value, voyage.startDate));
-    return <FieldRow label={label} value={`${text} (${age})`} />;
+    return <ValueRow label={label} value={`${text} (${age})`} />;
   }
-  return <FieldRow label={label} value={text} font={field === "docNumber" ? "mono" : undefined} />;
+  return <ValueRow label={label} value={text} font={field === "docNumber" ? "mono" : undefined} />;
 }
 
 export function FieldSections({ details }: Props): ReactNode {
@@ -54,18 +54,18 @@ export function FieldSections({ details }: Props): ReactNode {
       ))}
       <Section title="Voyage and notes">
         <Group>
-          <FieldRow label="Ship" value={voyage.ship} />
-          <FieldRow label="Dates" value={formatDateRange(voyage)} />
+          <ValueRow label="Ship" value={voyage.ship} />
+          <ValueRow label="Dates" value={formatDateRange(voyage)} />
           <PassengerFieldRow details={details} field="cabin" />
           <PassengerFieldRow details={details} field="bookingCode" />
-          {accompanyingAdult ? <FieldRow label={ADULT_LABEL} value={accompanyingAdult} /> : null}
+          {accompanyingAdult ? <ValueRow label={ADULT_LABEL} value={accompanyingAdult} /> : null}
           {passenger.statusReasons.includes("unaccompaniedMinor") ? (
-            <MissingFieldRow
+            <MissingValueRow
               label={ADULT_LABEL}
               onPress={() => openEditForm(passenger, "accompanyingAdult")}
             />
           ) : null}
-          <FieldRow label={FIELD_LABELS.notes} value={otherNotes} />
+          <ValueRow label={FIELD_LABELS.notes} value={otherNotes} />
         </Group>
       </Section>
     </>

@@ -10,6 +10,7 @@ import {
   openSignature,
 } from "@/components/passenger/navigation";
 import { OVERRIDE_LABELS, STATUS_REASON_LABELS } from "@/constants/labels";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import type { PassengerDetails } from "@/database/queries/passengerDetails";
 import type { Passenger } from "@/domain/schemas/passenger";
 import { findFieldToComplete } from "@/domain/status/findFieldToComplete";
@@ -82,10 +83,25 @@ export function NextStepButtons({ details, onCheckIn, onOverridePress }: Props):
       </ButtonRow>
     ) : (
       <>
-        <AppText variant="secondary" font="semibold" color="red" isCentered>
+        <AppText
+          variant="secondary"
+          font="semibold"
+          color="red"
+          isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           Ask a supervisor to review this passenger
         </AppText>
-        <DisabledCheckInButton passenger={passenger} />
+        <ButtonRow>
+          <Button
+            label="Scan next"
+            accessibleName="Scan next passenger"
+            icon="scan"
+            flexGrow={1}
+            onPress={() => openNextScan(passenger)}
+          />
+          <DisabledCheckInButton passenger={passenger} />
+        </ButtonRow>
       </>
     );
   }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { ChoiceRow } from "@/components/ChoiceRow";
-import { Group } from "@/components/Group";
+import { FieldLayout } from "@/components/form/FieldLayout";
+import { PagedEntryGroup } from "@/components/passenger/PagedEntryGroup";
 import { listCabinEntries } from "@/database/queries/manifest";
 import { isMinor } from "@/domain/minors";
 import type { PassengerFormValues } from "@/domain/schemas/passengerForm";
@@ -32,19 +33,21 @@ export function AdultSuggestions({ voyage, excludedPassengerId }: Props): ReactN
     return null;
   }
   return (
-    <Group>
-      {adults.map((adult) => {
-        const name = formatFullName(adult);
-        return (
-          <ChoiceRow
-            key={adult.passengerId}
-            title={name}
-            subtitle={`Adult in cabin ${adult.cabin}`}
-            isSelected={name === adultName}
-            onPress={() => setValue("accompanyingAdult", name, { shouldDirty: true, shouldValidate: true })}
-          />
-        );
-      })}
-    </Group>
+    <FieldLayout label="Travelling with">
+      <PagedEntryGroup
+        entries={adults}
+        renderEntry={(adult) => {
+          const name = formatFullName(adult);
+          return (
+            <ChoiceRow
+              title={name}
+              subtitle={`Adult in cabin ${adult.cabin}`}
+              isSelected={name === adultName}
+              onPress={() => setValue("accompanyingAdult", name, { shouldDirty: true, shouldValidate: true })}
+            />
+          );
+        }}
+      />
+    </FieldLayout>
   );
 }

@@ -39,6 +39,8 @@ export function BookingFields({ focusedField, voyage, passengerId }: Props): Rea
           isMonospaced
         />
       </FieldRow>
+      {/* The suggestions precede their field, because the keyboard covers what follows it. */}
+      {needsAdult ? <AdultSuggestions voyage={voyage} excludedPassengerId={passengerId} /> : null}
       {hasAdultField ? (
         <TextField
           {...getTextFieldProps("accompanyingAdult", "notes")}
@@ -48,7 +50,6 @@ export function BookingFields({ focusedField, voyage, passengerId }: Props): Rea
           autoCapitalize="words"
         />
       ) : null}
-      {needsAdult ? <AdultSuggestions voyage={voyage} excludedPassengerId={passengerId} /> : null}
       <TextField {...getFieldProps("notes")} placeholder="Anything the crew should know" multiline />
     </Section>
   );

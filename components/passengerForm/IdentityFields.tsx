@@ -32,7 +32,7 @@ export function IdentityFields({ focusedField, today }: SectionProps & { today: 
       <DateField {...getTextFieldProps("birthDate", "placeOfBirth")} maximumDate={today} />
       <TextField
         {...getTextFieldProps("placeOfBirth", "docNumber")}
-        placeholder="As printed in the passport"
+        placeholder="As in the passport"
         autoCapitalize="words"
       />
       <CountryField {...getFieldProps("nationality")} />

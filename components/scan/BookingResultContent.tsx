@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import type { BookingLookupResult } from "@/commands/lookUpBookingCode";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Group } from "@/components/Group";
 import { PassengerRow } from "@/components/PassengerRow";
+import { PagedEntryGroup } from "@/components/passenger/PagedEntryGroup";
 import { SheetHeading } from "@/components/SheetHeading";
 import { NoMatchHeading } from "@/components/scan/NoMatchHeading";
 import { formatQuantity } from "@/formatting/counts";
@@ -46,15 +46,12 @@ export function BookingResultContent({
           </>
         }
       />
-      <Group>
-        {entries.map((entry) => (
-          <PassengerRow
-            key={entry.passengerId}
-            entry={entry}
-            onPress={() => scan.openPassenger(entry.passengerId)}
-          />
-        ))}
-      </Group>
+      <PagedEntryGroup
+        entries={entries}
+        renderEntry={(entry) => (
+          <PassengerRow entry={entry} onPress={() => scan.openPassenger(entry.passengerId)} />
+        )}
+      />
     </>
   );
 }

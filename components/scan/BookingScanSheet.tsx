@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/components/Button";
@@ -12,6 +12,8 @@ import { bookingCodeSchema } from "@/domain/schemas/passenger";
 import type { BookingScan } from "@/hooks/useBookingScan";
 
 const bookingCodeFormSchema = z.object({ bookingCode: bookingCodeSchema });
+/** Android opens no keyboard for a field that is focused before its modal's window is, as with `autoFocus`. */
+const FOCUS_DELAY_MS = 300;
 
 interface Props {
   scan: BookingScan;
@@ -23,6 +25,15 @@ export function BookingScanSheet({ scan, voyageName }: Props): ReactNode {
   const { result } = scan;
   const form = useForm({ resolver: zodResolver(bookingCodeFormSchema), defaultValues: { bookingCode: "" } });
   const submitForm = form.handleSubmit(({ bookingCode }) => scan.submitCode(bookingCode));
+  const { setFocus } = form;
+
+  useEffect(() => {
+    if (result) {
+      return;
+    }
+    const timer = setTimeout(() => setFocus("bookingCode"), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [result, setFocus]);
 
   if (result) {
     return (
@@ -45,7 +56,6 @@ export function BookingScanSheet({ scan, voyageName }: Props): ReactNode {
           name="bookingCode"
           label={FIELD_LABELS.bookingCode}
           isMonospaced
-          autoFocus
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

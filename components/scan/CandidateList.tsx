@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { Group } from "@/components/Group";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { PassengerName } from "@/components/PassengerName";
+import { PagedEntryGroup } from "@/components/passenger/PagedEntryGroup";
 import { StatusDot } from "@/components/StatusDot";
 import { STATUS_COLOR_LABELS } from "@/constants/labels";
 import type { ManifestEntry } from "@/database/queries/manifest";
@@ -22,10 +22,10 @@ function describeCandidate({ birthDate, cabin, checkedIn }: ManifestEntry): stri
 
 export function CandidateList({ entries, onChoose }: Props): ReactNode {
   return (
-    <Group>
-      {entries.map((entry) => (
+    <PagedEntryGroup
+      entries={entries}
+      renderEntry={(entry) => (
         <ListRow
-          key={entry.passengerId}
           aria-label={`${formatListName(entry)}. Status ${STATUS_COLOR_LABELS[entry.status]}. ${describeCandidate(entry)}`}
           leading={<StatusDot status={entry.status} />}
           title={<PassengerName names={entry} />}
@@ -33,7 +33,7 @@ export function CandidateList({ entries, onChoose }: Props): ReactNode {
           trailing={<Icon name="chevron-forward" />}
           onPress={() => onChoose(entry.passengerId)}
         />
-      ))}
-    </Group>
+      )}
+    />
   );
 }

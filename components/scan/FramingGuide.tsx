@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
-import { buildFillerPath } from "@/components/scan/PhotoPageDrawing";
+import { buildFillerPath } from "@/components/scan/buildFillerPath";
 import { FIXED_COLORS } from "@/constants/colors";
 import { RADIUS, SCREEN_MARGIN } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";

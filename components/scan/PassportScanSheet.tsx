@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { MrzScanResult } from "@/commands/evaluateMrzScan";
-import { Button } from "@/components/Button";
+import { Button, ButtonRow } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { ComparedScanActions, ComparedScanContent } from "@/components/scan/ComparedScanContent";
 import { InvalidScanContent } from "@/components/scan/InvalidScanContent";
@@ -14,7 +14,12 @@ interface Props {
   onRetry?: () => void;
 }
 
-function ResultContent({ result, scan }: { result: MrzScanResult; scan: PassportScan }): ReactNode {
+interface ResultProps {
+  result: MrzScanResult;
+  scan: PassportScan;
+}
+
+function ResultContent({ result, scan }: ResultProps): ReactNode {
   switch (result.kind) {
     case "invalid":
       return <InvalidScanContent result={result} />;
@@ -25,7 +30,7 @@ function ResultContent({ result, scan }: { result: MrzScanResult; scan: Passport
   }
 }
 
-function ResultActions({ result, scan }: { result: MrzScanResult; scan: PassportScan }): ReactNode {
+function ResultActions({ result, scan }: ResultProps): ReactNode {
   switch (result.kind) {
     case "invalid":
       return null;
@@ -34,6 +39,20 @@ function ResultActions({ result, scan }: { result: MrzScanResult; scan: Passport
     default:
       return <ComparedScanActions result={result} scan={scan} />;
   }
+}
+
+/** Offered only if no other passenger fits the passport, so that a relative's values are not copied by mistake. */
+function EditRecordButton({ result, scan }: ResultProps): ReactNode {
+  const canEditRecord =
+    (result.kind === "mismatch" || result.kind === "unconfirmed") && result.otherEntries.length === 0;
+  return canEditRecord ? (
+    <Button
+      label="Edit the record"
+      variant="secondary"
+      flexGrow={1}
+      onPress={() => scan.editRecord(result.details.passenger)}
+    />
+  ) : null;
 }
 
 /** Shows each result of `usePassportScan` that needs a decision. It renders nothing while there is none. */
@@ -49,14 +68,18 @@ export function PassportScanSheet({ scan, retryLabel, onRetry }: Props): ReactNo
       footer={
         <>
           <ResultActions result={result} scan={scan} />
-          <Button
-            label={retryLabel}
-            variant={isRetryOnlyAction ? "primary" : "secondary"}
-            onPress={() => {
-              dismissResult();
-              onRetry?.();
-            }}
-          />
+          <ButtonRow>
+            <EditRecordButton result={result} scan={scan} />
+            <Button
+              label={retryLabel}
+              flexGrow={1}
+              variant={isRetryOnlyAction ? "primary" : "secondary"}
+              onPress={() => {
+                dismissResult();
+                onRetry?.();
+              }}
+            />
+          </ButtonRow>
         </>
       }
     >

@@ -1,11 +1,7 @@
 import type { ReactNode } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { buildFillerPath } from "@/components/scan/buildFillerPath";
 import { useTheme } from "@/hooks/useTheme";
-
-/** Returns the path of `count` filler characters that start at `x`, centered on `y`. */
-export function buildFillerPath(x: number, y: number, count: number): string {
-  return `M${x} ${y - 2.5}${"m4 0l-4 2.5 4 2.5m3 -5".repeat(count)}`;
-}
 
 /** A passport's photo page, with its machine-readable zone outlined. */
 export function PhotoPageDrawing(): ReactNode {

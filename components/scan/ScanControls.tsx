@@ -6,6 +6,7 @@ import { Icon } from "@/components/Icon";
 import { TouchTarget } from "@/components/TouchTarget";
 import { FIXED_COLORS } from "@/constants/colors";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 import type { ScanMode } from "@/store/preferenceStore";
 
@@ -45,7 +46,7 @@ function ModeToggle({ mode, onModeChange }: ModeToggleProps): ReactNode {
             style={[styles.button, isSelected && { backgroundColor: colors.text }]}
           >
             <Icon name={icon} color={colors[contentColor]} />
-            <AppText font="bold" color={contentColor}>
+            <AppText font="bold" color={contentColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {label}
             </AppText>
           </TouchTarget>
@@ -63,7 +64,9 @@ export function ScanControls({ isModeFixed, onTypePress, ...toggleProps }: Props
       {isModeFixed ? null : <ModeToggle {...toggleProps} />}
       <TouchTarget label="Type it instead" onPress={onTypePress} style={styles.button}>
         <Icon name="keypad-outline" color={colors.text} />
-        <AppText font="bold">Type it instead</AppText>
+        <AppText font="bold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          Type it instead
+        </AppText>
       </TouchTarget>
     </View>
   );

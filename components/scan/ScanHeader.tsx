@@ -7,6 +7,7 @@ import { Icon } from "@/components/Icon";
 import { TouchTarget } from "@/components/TouchTarget";
 import { FIXED_COLORS } from "@/constants/colors";
 import { ICON_SIZE, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 interface Props {
@@ -28,7 +29,14 @@ export function ScanHeader({ title, hasTorch, isTorchOn, onTorchChange }: Props)
       >
         <Icon name="close" size={ICON_SIZE.xl} color={colors.text} />
       </TouchTarget>
-      <AppText role="heading" variant="headline" isCentered numberOfLines={2} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="headline"
+        isCentered
+        numberOfLines={2}
+        style={styles.title}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {title}
       </AppText>
       {hasTorch ? (

@@ -103,7 +103,7 @@ export function TypedMrzForm({ params, subtitle }: Props): ReactNode {
             name="firstLine"
             label="Line 1"
             hint="You can skip the <<< at the end"
-            placeholder="Starts with P, then the country and name"
+            placeholder="Starts with P and the country"
             autoFocus
             enterKeyHint="next"
             onFocus={() => setActiveLine("firstLine")}

@@ -4,6 +4,7 @@ import { AppText } from "@/components/AppText";
 import { FramingGuide } from "@/components/scan/FramingGuide";
 import { FILLS, FIXED_COLORS } from "@/constants/colors";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import type { Passenger } from "@/domain/schemas/passenger";
 import { formatFullName } from "@/formatting/passengers";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -42,9 +43,10 @@ function getInstruction({ mode, notice, previousPassenger }: Props): Instruction
     };
   }
   if (notice === "previousPassenger" && previousPassenger) {
+    const stateText = previousPassenger.checkedIn ? "is already checked in" : "is not checked in";
     return {
       title: `Ready for the next ${documentName}`,
-      message: `${formatFullName(previousPassenger)} is already checked in`,
+      message: `${formatFullName(previousPassenger)} ${stateText}`,
     };
   }
   if (notice === "repeated") {
@@ -75,10 +77,20 @@ export function Viewfinder(props: Props): ReactNode {
         {isSheetOpen ? null : (
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={[styles.instruction, notice !== null && { backgroundColor: surface }]}>
-              <AppText variant="headline" isCentered style={{ color: content }}>
+              <AppText
+                variant="headline"
+                isCentered
+                style={{ color: content }}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {title}
               </AppText>
-              <AppText variant="secondary" isCentered style={{ color: content }}>
+              <AppText
+                variant="secondary"
+                isCentered
+                style={{ color: content }}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {message}
               </AppText>
             </View>

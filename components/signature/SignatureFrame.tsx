@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { RADIUS, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 interface Props {
@@ -16,11 +17,18 @@ export function SignatureFrame({ caption, hint, children }: Props): ReactNode {
   const borderStyle = { borderColor: useTheme().colors.border };
   return (
     <View style={[styles.frame, borderStyle]}>
-      <AppText aria-live="polite" variant="secondary" color="secondaryText" isCentered style={styles.hint}>
+      <AppText
+        aria-live="polite"
+        variant="secondary"
+        color="secondaryText"
+        isCentered
+        style={styles.hint}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {hint}
       </AppText>
       <View style={[styles.signatureLine, borderStyle]}>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {caption}
         </AppText>
       </View>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { buildMrzFields } from "@/test/support/buildScannedPassport";
+import { fillFields, pressButton } from "@/test/support/screens/interactions";
 import { buildChipData, openChipRead } from "@/test/support/screens/openChipRead";
 
 const WAITING_TITLE = "Hold the phone to the passport";
@@ -11,10 +12,6 @@ const PHOTO_PROGRESS = {
   photoFraction: 0.64,
   fields: buildMrzFields(),
 } as const;
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole("button", { name }));
-}
 
 describe("chip read access key", () => {
   it("uses the scanned passport instead of the record", async () => {
@@ -35,8 +32,8 @@ describe("chip read access key", () => {
       record: { birthDate: "1990-12-01", docExpiry: "2031-07-30" },
     });
 
-    fireEvent.changeText(screen.getByLabelText("Passport number"), "x12345");
-    pressButton("Start reading");
+    await fillFields({ "Passport number": "x12345" });
+    await pressButton("Start reading");
     await screen.findByText(WAITING_TITLE);
 
     expect(nfcReader.reads).toMatchObject([
@@ -47,17 +44,17 @@ describe("chip read access key", () => {
   it("requires a value that the record lacks", async () => {
     await openChipRead({ scanOwner: "otherPassenger", record: { docNumber: null } });
 
-    pressButton("Start reading");
+    await pressButton("Start reading");
 
     expect(await screen.findByText("Use 1 to 9 letters or digits")).toBeOnTheScreen();
   });
 
   it("keeps the typed values after access is denied", async () => {
     await openChipRead({ scanOwner: "otherPassenger", results: [{ outcome: "accessDenied" }] });
-    fireEvent.changeText(screen.getByLabelText("Passport number"), "X12345");
-    pressButton("Start reading");
+    await fillFields({ "Passport number": "X12345" });
+    await pressButton("Start reading");
 
-    fireEvent.press(await screen.findByRole("button", { name: "Correct details" }));
+    await pressButton("Correct details");
 
     expect(screen.getByLabelText("Passport number")).toHaveDisplayValue("X12345");
   });
@@ -65,7 +62,7 @@ describe("chip read access key", () => {
   it("offers a scan of this passenger's passport after access is denied", async () => {
     const { passenger } = await openChipRead({ results: [{ outcome: "accessDenied" }] });
 
-    fireEvent.press(await screen.findByRole("button", { name: "Scan passport" }));
+    await pressButton("Scan passport");
 
     expect(screen).toHaveSearchParams({
       voyageId: passenger.voyageId,
@@ -101,7 +98,7 @@ describe("chip read in progress", () => {
   it.each(["Cancel", "Close"])("is aborted by %s", async (name) => {
     const { nfcReader } = await openChipRead();
 
-    pressButton(name);
+    await pressButton(name);
 
     expect(nfcReader.reads.map(({ signal }) => signal?.aborted)).toEqual([true]);
   });
@@ -149,7 +146,7 @@ describe("failed chip read", () => {
   it("can be retried after a timeout", async () => {
     await openChipRead({ results: [{ outcome: "timeout" }, buildChipData()] });
 
-    fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+    await pressButton("Retry");
 
     expect(await screen.findByText("Verified")).toBeOnTheScreen();
   });
@@ -159,7 +156,7 @@ describe("failed chip read", () => {
     const error = new Error("No entropy");
     jest.spyOn(nfcReader, "readChip").mockRejectedValue(error);
 
-    pressButton("Start reading");
+    await pressButton("Start reading");
     await screen.findByText("This chip can’t be read");
 
     expect(adapters.crashReporter.reports).toContainEqual({ error, source: "command" });
@@ -176,7 +173,7 @@ describe("chip read without NFC", () => {
   it("opens the NFC settings", async () => {
     const { nfcReader } = await openChipRead({ availability: "off" });
 
-    pressButton("Open NFC settings");
+    await pressButton("Open NFC settings");
 
     expect(nfcReader.openSettings).toHaveBeenCalledTimes(1);
   });

@@ -9,6 +9,7 @@ import { buildDg2 } from "@/dev/chip/buildDataGroups";
 import { getUndisplayablePortrait, selectPortrait } from "@/dev/chip/portraits/selectPortrait";
 import { buildMrzLines } from "@/dev/passports/buildMrzLines";
 import { buildMrzFields } from "@/test/support/buildScannedPassport";
+import { pressButton } from "@/test/support/screens/interactions";
 import { buildChipData, openChipRead } from "@/test/support/screens/openChipRead";
 
 const PHOTO_BYTES = selectPortrait(buildMrzLines(buildMrzFields()));
@@ -130,7 +131,7 @@ describe("chip read result", () => {
   it("continues to the signature route", async () => {
     const { passenger } = await openChipRead({ results: [buildChipData()] });
 
-    fireEvent.press(await screen.findByRole("button", { name: "Continue to signature" }));
+    await pressButton("Continue to signature");
 
     expect(screen).toHavePathname(`/voyages/${passenger.voyageId}/passengers/${passenger.id}/signature`);
   });
@@ -155,7 +156,7 @@ describe("chip read that cannot be saved", () => {
     const { adapters, getDetails, nfcReader } = await readWithFullDisk();
     adapters.databaseFile.failingSqlPattern = null;
 
-    fireEvent.press(screen.getByRole("button", { name: "Save again" }));
+    await pressButton("Save again");
     await screen.findByText("Verified");
 
     expect((await getDetails()).documentChecks).toHaveLength(1);

@@ -10,6 +10,7 @@ import {
   createScanApp,
   type ScanApp,
 } from "@/test/support/screens/createScanApp";
+import { fillFields, pressButton } from "@/test/support/screens/interactions";
 import { buildChipData } from "@/test/support/screens/openChipRead";
 
 /** The tabs, the manifest, and either the scan screen or a passenger. */
@@ -22,7 +23,8 @@ beforeEach(async () => {
   app = await createScanApp();
 });
 
-async function pressButton(name: string | RegExp, pressCount = 1) {
+/** All presses come before the next render, as in a double tap. The camera and navigation timers then run. */
+async function tapControl(name: string | RegExp, pressCount = 1) {
   const [button] = await screen.findAllByLabelText(name);
   await act(async () => range(pressCount).map(() => fireEvent.press(button)));
   await advanceTime(500);
@@ -31,10 +33,6 @@ async function pressButton(name: string | RegExp, pressCount = 1) {
 /** Adds a passenger while the app is rendered. */
 function addPassenger(input, steps?) {
   return act(() => app.addPassenger(input, steps));
-}
-
-async function selectMode(label: string) {
-  fireEvent.press(await screen.findByRole("radio", { name: label }));
 }
 
 async function scanQrCode(bookingCode: string) {
@@ -50,14 +48,14 @@ async function scanPassport(identity = {}) {
 }
 
 async function drawSignature(openingButtonName = "Sign rules") {
-  await pressButton(openingButtonName);
-  await pressButton("Continue");
+  await tapControl(openingButtonName);
+  await tapControl("Continue");
   fireEvent(screen.getByTestId("signature-pad"), "strokesChange", buildStrokes());
 }
 
 async function signRules(openingButtonName?: string) {
   await drawSignature(openingButtonName);
-  await pressButton("Accept");
+  await tapControl("Accept");
 }
 
 /** Empties the stack to count its entries. */
@@ -80,29 +78,24 @@ async function listQueuedEntities() {
 const FLOWS = {
   "a passport scan": async (identity) => {
     await addPassenger(identity);
-    await selectMode("Passport");
+    await pressButton("Passport", "radio");
     await scanPassport(identity);
     await signRules();
   },
   "typed entry": async (identity) => {
     await addPassenger(identity, { signed: true });
-    await selectMode("Passport");
-    await pressButton("Type it instead");
-    await act(async () =>
-      fireEvent.changeText(
-        screen.getByLabelText("Line 1"),
-        buildMrzLines(buildMrzFields(identity)).join("\n")
-      )
-    );
-    await pressButton("Check passport");
+    await pressButton("Passport", "radio");
+    await tapControl("Type it instead");
+    await fillFields({ "Line 1": buildMrzLines(buildMrzFields(identity)).join("\n") });
+    await tapControl("Check passport");
   },
   "a chip read": async (identity) => {
     const { bookingCode } = await addPassenger(identity);
     app.adapters.nfcReader.scriptedResults.push(buildChipData({ fields: buildMrzFields(identity) }));
     await scanQrCode(bookingCode);
-    await pressButton("Scan passport");
+    await tapControl("Scan passport");
     await scanPassport(identity);
-    await pressButton(/Read chip/);
+    await tapControl(/Read chip/);
     await signRules("Continue to signature");
   },
   "a cabin mate": async (identity) => {
@@ -110,17 +103,27 @@ const FLOWS = {
     const { bookingCode } = await addPassenger({ cabin }, GREEN_STEPS);
     await addPassenger({ ...identity, cabin }, { signed: true });
     await scanQrCode(bookingCode);
-    await pressButton("Check in");
-    await pressButton(new RegExp(`^${identity.surname},`));
-    await pressButton("Scan passport");
+    await tapControl("Check in");
+    await tapControl(new RegExp(`^${identity.surname},`));
+    await tapControl("Scan passport");
+    await scanPassport(identity);
+  },
+  "a corrected record": async (identity) => {
+    await addPassenger({ ...identity, birthDate: "1988-04-13" }, { signed: true });
+    await pressButton("Passport", "radio");
+    await scanPassport(identity);
+    await tapControl("Edit the record");
+    await fillFields({ "Date of birth": "14 Mar 1988" });
+    await tapControl("Save");
+    await tapControl("Scan passport");
     await scanPassport(identity);
   },
   "a new passenger": async (identity) => {
-    await selectMode("Passport");
+    await pressButton("Passport", "radio");
     await scanPassport(identity);
-    await pressButton("Add as new passenger");
-    fireEvent.changeText(await screen.findByLabelText("Place of birth"), "Malmö");
-    await pressButton("Save");
+    await tapControl("Add as new passenger");
+    await fillFields({ "Place of birth": "Malmö" });
+    await tapControl("Save");
     await signRules();
   },
 };
@@ -134,8 +137,8 @@ describe("navigation stack", () => {
       { surname: "LUND", docNumber: "XY7654321" },
     ]) {
       await runFlow(identity);
-      await pressButton("Check in");
-      await pressButton("Scan next passenger");
+      await tapControl("Check in");
+      await tapControl("Scan next passenger");
     }
 
     expect(await measureStackDepth()).toBe(EXPECTED_STACK_DEPTH);
@@ -150,8 +153,8 @@ describe("navigation stack", () => {
 
     for (const bookingCode of bookingCodes) {
       await scanQrCode(bookingCode);
-      await pressButton("Check in");
-      await pressButton("Scan next passenger");
+      await tapControl("Check in");
+      await tapControl("Scan next passenger");
     }
 
     expect(await measureStackDepth()).toBe(EXPECTED_STACK_DEPTH);
@@ -168,7 +171,7 @@ describe("double tap", () => {
     {
       buttonName: "Save",
       record: { surname: "Berg", docNumber: "ZZ999" },
-      prepareStep: () => pressButton("Add as new passenger"),
+      prepareStep: () => tapControl("Add as new passenger"),
       expectedEntities: ["passenger", "documentCheck"],
     },
     { buttonName: "Accept", prepareStep: drawSignature, expectedEntities: ["signature"] },
@@ -180,7 +183,7 @@ describe("double tap", () => {
     await prepareStep?.();
     const initialCount = (await listQueuedEntities()).length;
 
-    await pressButton(buttonName, 2);
+    await tapControl(buttonName, 2);
 
     expect((await listQueuedEntities()).slice(initialCount)).toEqual(expectedEntities);
   });
@@ -191,7 +194,7 @@ describe("double tap", () => {
     await app.openScan();
     app.camera.qrCode = "NF-1001";
 
-    await pressButton(/^Åkesson, Erik/, 2);
+    await tapControl(/^Åkesson, Erik/, 2);
 
     expect(await measureStackDepth()).toBe(EXPECTED_STACK_DEPTH);
   });
@@ -201,7 +204,7 @@ describe("double tap", () => {
     await app.openScan();
     await scanQrCode(bookingCode);
 
-    await pressButton("Scan next passenger", 2);
+    await tapControl("Scan next passenger", 2);
 
     expect(await measureStackDepth()).toBe(EXPECTED_STACK_DEPTH);
   });

@@ -6,7 +6,8 @@ import { comparePassport } from "@/domain/documents/comparePassport";
 import { buildPassengerFields } from "@/test/support/builders";
 import { addDownloadedVoyage } from "@/test/support/device/localRecords";
 import { createTestApp } from "@/test/support/screens/createTestApp";
-import { openPassengerScreen, pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
+import { openPassengerScreen } from "@/test/support/screens/openPassengerScreen";
 
 function saveScan({ services, details }, passportOverrides) {
   const passportFields = omit(buildPassengerFields(passportOverrides), ["bookingCode", "cabin", "notes"]);

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 import { editPassenger, overrideStatus } from "@/commands/passengerCommands";
-import { openPassengerScreen, pressButton } from "@/test/support/screens/openPassengerScreen";
+import { fillFields, pressButton } from "@/test/support/screens/interactions";
+import { openPassengerScreen } from "@/test/support/screens/openPassengerScreen";
 
 async function enterReason(actionName, reason) {
   await pressButton("More actions");
   await pressButton(actionName);
-  fireEvent.changeText(screen.getByLabelText("Reason"), reason);
+  await fillFields({ Reason: reason });
 }
 
 describe("passenger menu", () => {
@@ -96,7 +97,7 @@ describe("overriding the status", () => {
     await openPassengerScreen({ role: "supervisor" });
     await enterReason("Override status", "Captain's decision");
 
-    fireEvent.press(screen.getByRole("radio", { name: choice }));
+    await pressButton(choice, "radio");
     await pressButton("Save override");
 
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
@@ -108,7 +109,7 @@ describe("overriding the status", () => {
     await screen.findByText("Allowed by a supervisor");
     await enterReason("Override status", "Decision withdrawn");
 
-    fireEvent.press(screen.getByRole("radio", { name: "Remove override" }));
+    await pressButton("Remove override", "radio");
     await pressButton("Save override");
 
     expect(await screen.findByLabelText("Status Amber")).toBeOnTheScreen();
@@ -133,7 +134,7 @@ describe("deleting a passenger", () => {
     app.adapters.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
     await pressButton("More actions");
 
-    fireEvent.press(screen.getByRole("button", { name: "Delete passenger" }));
+    await pressButton("Delete passenger");
     await act(() => jest.runOnlyPendingTimersAsync());
 
     expect((await app.getStoredDetails()).passenger.deleted).toBe(isConfirmed);

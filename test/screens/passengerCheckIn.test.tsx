@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { addLocalPassenger } from "@/test/support/device/localRecords";
-import { openPassengerScreen, pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
+import { openPassengerScreen } from "@/test/support/screens/openPassengerScreen";
 
 const GREEN = { checked: true, signed: true };
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 import { createScanApp, type ScanApp } from "@/test/support/screens/createScanApp";
-import { pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
 
 let app: ScanApp;
 
@@ -13,7 +13,7 @@ describe("scan mode", () => {
   it("restores the selected mode", async () => {
     await app.addPassenger();
     await app.openScan();
-    fireEvent.press(screen.getByRole("radio", { name: "Passport" }));
+    await pressButton("Passport", "radio");
     await pressButton("Close");
 
     await pressButton("Scan");
@@ -40,7 +40,7 @@ describe("camera permission", () => {
     await app.openScan();
     expect(app.camera.previewProps).toBeNull();
 
-    await act(async () => fireEvent.press(screen.getByRole("button", { name: "Allow camera" })));
+    await pressButton("Allow camera");
 
     await waitFor(() => expect(app.camera.previewProps).not.toBeNull());
   });
@@ -49,7 +49,7 @@ describe("camera permission", () => {
     app.camera.permission = permission;
     await app.openScan();
 
-    await act(async () => fireEvent.press(screen.getByRole("button", { name: "Open settings" })));
+    await pressButton("Open settings");
 
     expect(app.camera.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -69,7 +69,7 @@ describe("camera preview", () => {
   it("turns on the torch", async () => {
     await app.openScan();
 
-    fireEvent.press(screen.getByRole("switch", { name: "Torch" }));
+    await pressButton("Torch", "switch");
 
     expect(app.camera.previewProps.isTorchOn).toBe(true);
   });

@@ -11,7 +11,7 @@ import {
   createScanApp,
   type ScanApp,
 } from "@/test/support/screens/createScanApp";
-import { pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
 
 const CORRUPTED_PASSPORT_TEXT = buildPageText(corruptCheckDigit(buildMrzLines(buildMrzFields())));
 

@@ -1,8 +1,9 @@
+import { range } from "es-toolkit";
 import { fireEvent, screen } from "expo-router/testing-library";
 import { getPassengerPath } from "@/constants/routes";
 import { QR_LOCK_TIMEOUT_MS } from "@/hooks/useScanFilter";
 import { advanceTime, createScanApp, type ScanApp } from "@/test/support/screens/createScanApp";
-import { pressButton } from "@/test/support/screens/openPassengerScreen";
+import { fillFields, pressButton } from "@/test/support/screens/interactions";
 
 let app: ScanApp;
 
@@ -89,10 +90,32 @@ describe("QR lookup", () => {
     await app.openScan();
     await pressButton("Type it instead");
 
-    fireEvent.changeText(screen.getByLabelText("Booking code"), "nf-1001");
+    await fillFields({ "Booking code": "nf-1001" });
     await pressButton("Find passenger");
 
     expect(await screen.findByRole("heading", { name: "Erik Åkesson" })).toBeOnTheScreen();
+  });
+});
+
+describe("booking that 30 passengers share", () => {
+  const listPassengerRows = () => screen.getAllByRole("button", { name: /^Åkesson,/ });
+
+  beforeEach(async () => {
+    for (const suffixNumber of range(1, 31)) {
+      await app.addPassenger({ bookingCode: `NF-1001-${suffixNumber}` });
+    }
+    await app.openScan();
+    await presentQrCode("NF-1001");
+  });
+
+  it("renders the first 25 rows", () => {
+    expect(listPassengerRows()).toHaveLength(25);
+  });
+
+  it("renders the remaining rows on request", async () => {
+    await pressButton(/^Show more/);
+
+    expect(listPassengerRows()).toHaveLength(30);
   });
 });
 
@@ -118,6 +141,17 @@ describe("QR code that stays in view", () => {
     await advanceTime(2 * QR_LOCK_TIMEOUT_MS);
 
     expect(screen.getByText("Erik Åkesson is already checked in")).toBeOnTheScreen();
+  });
+
+  it("does not report a red previous passenger as checked in", async () => {
+    await app.addPassenger({ bookingCode: "NF-1001", docExpiry: "2020-01-01" }, { checked: true });
+    await app.openScan();
+    await presentQrCode("NF-1001");
+
+    await pressButton("Scan next passenger");
+    await presentQrCode("NF-1001", 1000);
+
+    expect(screen.getByText("Maja Linnea Åkesson is not checked in")).toBeOnTheScreen();
   });
 
   it("counts again after it has left the view", async () => {

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { buildStrokes, buildVoyageFields } from "@/test/support/builders";
 import { addDownloadedVoyage } from "@/test/support/device/localRecords";
-import { openPassengerScreen, pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
+import { openPassengerScreen } from "@/test/support/screens/openPassengerScreen";
 
 const NEW_RULES = { version: 2, rulesVersion: 2, rulesText: "No drones on board." };
 

@@ -1,14 +1,12 @@
 import { router } from "expo-router";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
-import type { PassengerInput } from "@/commands/passengerCommands";
 import { getPassengerPath } from "@/constants/routes";
-import { listChildRecords } from "@/database/readRecords";
 import { buildMrzLines } from "@/dev/passports/buildMrzLines";
 import type { Passenger } from "@/domain/schemas/passenger";
 import { buildVoyage } from "@/test/support/builders";
 import { buildMrzFields } from "@/test/support/buildScannedPassport";
-import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
-import { createTestApp, type TestApp } from "@/test/support/screens/createTestApp";
+import { createScanApp, type ScanApp } from "@/test/support/screens/createScanApp";
+import { fillFields, openPath, pressButton } from "@/test/support/screens/interactions";
 
 const VOYAGE_ID = buildVoyage().id;
 const TYPE_MRZ_PATH = `/voyages/${VOYAGE_ID}/type-mrz`;
@@ -16,40 +14,23 @@ const TYPE_MRZ_PATH = `/voyages/${VOYAGE_ID}/type-mrz`;
 const [FIRST_LINE, SECOND_LINE] = buildMrzLines(buildMrzFields());
 const OTHER_PERSON = { givenNames: "Eva", surname: "Berg", docNumber: "ZZ999", birthDate: "1970-01-20" };
 
-let app: TestApp;
+let app: ScanApp;
 
 beforeEach(async () => {
-  app = await createTestApp();
-  await addDownloadedVoyage(app.services);
+  app = await createScanApp();
 });
-
-async function addPassenger(input: PassengerInput = {}) {
-  return (await addLocalPassenger(app.services, VOYAGE_ID, input)).passenger;
-}
 
 /** Opens the screen above the voyage list, or above the screen of `passenger`. */
 async function openScreen(passenger?: Passenger) {
-  app.renderRoute("/");
-  await screen.findByRole("heading", { name: "Voyages" });
+  await openPath(app, passenger ? getPassengerPath(passenger) : TYPE_MRZ_PATH);
   if (passenger) {
-    act(() => router.navigate(getPassengerPath(passenger)));
+    act(() => router.navigate(`${TYPE_MRZ_PATH}?passengerId=${passenger.id}`));
   }
-  act(() => router.navigate(passenger ? `${TYPE_MRZ_PATH}?passengerId=${passenger.id}` : TYPE_MRZ_PATH));
   await screen.findByLabelText("Line 1");
 }
 
-function typeText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function submitLines(firstLine = FIRST_LINE, secondLine = SECOND_LINE) {
-  await typeText("Line 1", firstLine);
-  await typeText("Line 2", secondLine);
+  await fillFields({ "Line 1": firstLine, "Line 2": secondLine });
   await pressButton("Check passport");
 }
 
@@ -57,27 +38,21 @@ function waitForPassengerScreen(passenger: Passenger) {
   return waitFor(() => expect(screen).toHavePathname(getPassengerPath(passenger)));
 }
 
-function readDocumentChecks() {
-  return app.services.database.read((connection) =>
-    listChildRecords(connection, "documentChecks", { "passengers.voyageId": VOYAGE_ID })
-  );
-}
-
 describe("MRZ input", () => {
   it("accepts lower case with shortened padding", async () => {
-    const passenger = await addPassenger();
+    const passenger = await app.addPassenger();
     await openScreen();
 
     await submitLines("p<swe aakesson<<maja<linnea", SECOND_LINE.replace(/<+/, "<").toLowerCase());
 
     await waitForPassengerScreen(passenger);
-    expect(await readDocumentChecks()).toMatchObject([{ result: "match", mismatchFields: [] }]);
+    expect(await app.readDocumentChecks()).toMatchObject([{ result: "match", mismatchFields: [] }]);
   });
 
   it("counts the characters without spaces", async () => {
     await openScreen();
 
-    await typeText("Line 1", "P<SWE AA");
+    await fillFields({ "Line 1": "P<SWE AA" });
 
     expect(screen.getByText(/^7 of 44/)).toBeOnTheScreen();
   });
@@ -86,7 +61,7 @@ describe("MRZ input", () => {
     await openScreen();
     const input = screen.getByLabelText("Line 2");
     fireEvent(input, "focus");
-    await typeText("Line 2", "AB12");
+    await fillFields({ "Line 2": "AB12" });
     fireEvent(input, "selectionChange", { nativeEvent: { selection: { start: 2, end: 2 } } });
 
     await pressButton("Type <");
@@ -98,7 +73,7 @@ describe("MRZ input", () => {
   it("distributes two pasted lines", async () => {
     await openScreen();
 
-    await typeText("Line 1", `${FIRST_LINE}\n${SECOND_LINE}`);
+    await fillFields({ "Line 1": `${FIRST_LINE}\n${SECOND_LINE}` });
 
     expect(screen.getByLabelText("Line 1")).toHaveDisplayValue(FIRST_LINE);
     expect(screen.getByLabelText("Line 2")).toHaveDisplayValue(SECOND_LINE);
@@ -122,19 +97,19 @@ describe("MRZ input", () => {
     ["End of line 2", SECOND_LINE.replace("<", "1")],
     ["Nationality", SECOND_LINE.replace("SWE", "5WE")],
   ])("names the mistyped part %j without saving", async (expectedLabel, secondLine) => {
-    await addPassenger();
+    await app.addPassenger();
     await openScreen();
 
     await submitLines(FIRST_LINE, secondLine);
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
-    expect(await readDocumentChecks()).toEqual([]);
+    expect(await app.readDocumentChecks()).toEqual([]);
   });
 });
 
 describe("passport lookup", () => {
   it("replaces the screen with the matching passenger's", async () => {
-    const passenger = await addPassenger();
+    const passenger = await app.addPassenger();
     await openScreen();
     await submitLines();
     await waitForPassengerScreen(passenger);
@@ -145,7 +120,7 @@ describe("passport lookup", () => {
   });
 
   it("stores the access key of a match", async () => {
-    const passenger = await addPassenger();
+    const passenger = await app.addPassenger();
     await openScreen();
 
     await submitLines();
@@ -158,32 +133,34 @@ describe("passport lookup", () => {
   });
 
   it("saves a mismatch only after confirmation", async () => {
-    const passenger = await addPassenger({ birthDate: "1988-03-15" });
+    const passenger = await app.addPassenger({ birthDate: "1988-03-15" });
     await openScreen();
     await submitLines();
     await screen.findByText("Passport does not match");
-    expect(await readDocumentChecks()).toEqual([]);
+    expect(await app.readDocumentChecks()).toEqual([]);
 
     await pressButton("Confirm mismatch");
 
     await waitForPassengerScreen(passenger);
-    expect(await readDocumentChecks()).toMatchObject([{ result: "mismatch", mismatchFields: ["birthDate"] }]);
+    expect(await app.readDocumentChecks()).toMatchObject([
+      { result: "mismatch", mismatchFields: ["birthDate"] },
+    ]);
   });
 
   it("saves the check for the chosen one of several candidates", async () => {
-    await addPassenger({ cabin: "8042" });
-    const chosenPassenger = await addPassenger({ cabin: "9001" });
+    await app.addPassenger({ cabin: "8042" });
+    const chosenPassenger = await app.addPassenger({ cabin: "9001" });
     await openScreen();
     await submitLines();
 
     await pressButton(/Cabin 9001/);
 
     await waitForPassengerScreen(chosenPassenger);
-    expect(await readDocumentChecks()).toMatchObject([{ passengerId: chosenPassenger.id }]);
+    expect(await app.readDocumentChecks()).toMatchObject([{ passengerId: chosenPassenger.id }]);
   });
 
   it("asks before using a match by name alone", async () => {
-    await addPassenger({ docNumber: null, birthDate: null });
+    await app.addPassenger({ docNumber: null, birthDate: null });
     await openScreen();
 
     await submitLines();
@@ -215,7 +192,7 @@ describe("passport lookup", () => {
 
 describe("passport check of a given passenger", () => {
   it("returns to the passenger's screen without adding another", async () => {
-    const passenger = await addPassenger();
+    const passenger = await app.addPassenger();
     await openScreen(passenger);
     await submitLines();
     await waitForPassengerScreen(passenger);
@@ -230,22 +207,32 @@ describe("passport check of a given passenger", () => {
     ["another passenger", OTHER_PERSON],
     ["a twin without a docNumber", { givenNames: "Elsa", docNumber: null }],
   ])("offers the passport's holder when opened from %s", async (_description, openedInput) => {
-    const holder = await addPassenger();
-    await openScreen(await addPassenger(openedInput));
+    const holder = await app.addPassenger();
+    await openScreen(await app.addPassenger(openedInput));
     await submitLines();
 
     await pressButton(/^Åkesson, Maja Linnea/);
 
     await waitForPassengerScreen(holder);
-    expect(await readDocumentChecks()).toMatchObject([{ passengerId: holder.id, result: "match" }]);
+    expect(await app.readDocumentChecks()).toMatchObject([{ passengerId: holder.id, result: "match" }]);
+  });
+
+  it("does not offer to edit the record for another passenger's passport", async () => {
+    await app.addPassenger();
+    await openScreen(await app.addPassenger(OTHER_PERSON));
+
+    await submitLines();
+
+    await screen.findByText("Passport does not match");
+    expect(screen.queryByText("Edit the record")).toBeNull();
   });
 
   it("saves nothing for an unconfirmed identity", async () => {
-    await openScreen(await addPassenger({ ...OTHER_PERSON, docNumber: null, birthDate: null }));
+    await openScreen(await app.addPassenger({ ...OTHER_PERSON, docNumber: null, birthDate: null }));
 
     await submitLines();
 
     expect(await screen.findByText("Identity not confirmed")).toBeOnTheScreen();
-    expect(await readDocumentChecks()).toEqual([]);
+    expect(await app.readDocumentChecks()).toEqual([]);
   });
 });

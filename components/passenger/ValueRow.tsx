@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** A value that does not fit beside its label wraps below it. */
-export function FieldRow({ label, value, font = "semibold" }: Props): ReactNode {
+export function ValueRow({ label, value, font = "semibold" }: Props): ReactNode {
   return (
     <View accessible style={styles.row}>
       <AppText variant="secondary" color="secondaryText">
@@ -33,7 +33,7 @@ export function FieldRow({ label, value, font = "semibold" }: Props): ReactNode 
   );
 }
 
-export function MissingFieldRow({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+export function MissingValueRow({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   const { colors } = useTheme();
   return (
     <TouchTarget
