@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { TouchTarget } from "@/components/TouchTarget";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
 
 interface Props {
@@ -29,7 +30,12 @@ export function FilterToggle({
     <TouchTarget role="checkbox" label={accessibleLabel} aria-checked={isSelected} onPress={onPress}>
       <View style={[styles.surface, surfaceStyle]}>
         {leading}
-        <AppText variant="secondary" font="bold" color={isSelected ? "textOnPrimary" : "text"}>
+        <AppText
+          variant="secondary"
+          font="bold"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color={isSelected ? "textOnPrimary" : "text"}
+        >
           {label}
         </AppText>
       </View>

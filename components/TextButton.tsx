@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { AppText } from "@/components/AppText";
 import { TouchTarget } from "@/components/TouchTarget";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 
 interface Props {
   label: string;
@@ -10,7 +11,7 @@ interface Props {
 export function TextButton({ label, onPress }: Props): ReactNode {
   return (
     <TouchTarget label={label} onPress={onPress}>
-      <AppText font="bold" color="primary">
+      <AppText font="bold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="primary">
         {label}
       </AppText>
     </TouchTarget>

@@ -10,7 +10,7 @@ export const FONT_FAMILIES = {
 } as const;
 export type FontName = keyof typeof FONT_FAMILIES;
 
-/** Limits the text of headers and buttons, which do not scroll and would leave no height for the content. */
+/** Limits the text of headers, search bars and buttons, so that they leave height for the scrolling content. */
 export const MAX_BAR_FONT_SCALE = 1.5;
 
 const { regular, bold, extrabold } = FONT_FAMILIES;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Input, type InputProps } from "@/components/form/Input";
 import { IconButton } from "@/components/IconButton";
 import { ICON_SIZE } from "@/constants/layout";
+import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 
 interface Props extends InputProps {
   /** The accessible name. */
@@ -21,6 +22,7 @@ export function SearchInput({ label, trailing, ...inputProps }: Props): ReactNod
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="search"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       {...inputProps}
       trailing={
         <>

@@ -5,9 +5,9 @@ import { ActionRow } from "@/components/ActionRow";
 import { Group } from "@/components/Group";
 import { Sheet } from "@/components/Sheet";
 import { SheetHeading } from "@/components/SheetHeading";
+import { formatShipAndDates } from "@/components/voyages/voyageLabels";
 import type { VoyageDetails } from "@/database/queries/voyages";
 import { formatQuantity } from "@/formatting/counts";
-import { formatDateRange } from "@/formatting/dates";
 import { useCommand } from "@/hooks/useCommand";
 import { useAdapters } from "@/hooks/useServices";
 
@@ -58,7 +58,7 @@ export function VoyageMenu({ details, onClose }: Props): ReactNode {
 
   return (
     <Sheet onClose={onClose}>
-      <SheetHeading title={voyage.name} message={`${voyage.ship} · ${formatDateRange(voyage)}`} />
+      <SheetHeading title={voyage.name} message={formatShipAndDates(voyage)} />
       <Group>
         <ActionRow
           title="Edit voyage"

@@ -18,7 +18,7 @@ type Explanation = Pick<ComponentProps<typeof EmptyState>, "title" | "message" |
 const PROMPT: Explanation = {
   title: "Find a passenger",
   message:
-    "Search across voyages by name, passport number, booking code or a birth date such as 14 Mar 1988.",
+    "Search across voyages by name, passport number, booking code or a birth date such as 14\u00a0Mar\u00a01988.",
 };
 const NO_MATCH: Explanation = {
   fill: "slate",

@@ -14,14 +14,19 @@ const CAUSES: Partial<Record<ServerSearchState, { icon: IconName; title: string 
   slow: { icon: "hourglass", title: "The server is slow." },
 };
 
+function describeCoverage(voyageCount: number): string {
+  if (voyageCount === 0) {
+    return "No voyage is saved on this phone yet.";
+  }
+  const voyagesText = voyageCount === 1 ? "one voyage" : formatQuantity(voyageCount, "voyage");
+  return `Searching only the ${voyagesText} saved on this phone.`;
+}
+
 /** Says why the search does not cover all voyages, if it does not. */
 export function SearchCoverageBanner({ search }: { search: PassengerSearch }): ReactNode {
   const { serverState, downloadedVoyageCount } = search;
   const cause = CAUSES[serverState];
-  const message =
-    downloadedVoyageCount === 0
-      ? "No voyage is saved on this phone yet."
-      : `Searching only the ${formatQuantity(downloadedVoyageCount, "voyage")} saved on this phone.`;
+  const message = describeCoverage(downloadedVoyageCount);
   useAnnouncement(cause && `${cause.title} ${message}`);
 
   return cause ? (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { Confirmation } from "@/adapters/interfaces/controls";
 import { clearLocalData, signOut, switchUser } from "@/commands/sessionCommands";
+import { ActionRow } from "@/components/ActionRow";
 import { Group } from "@/components/Group";
 import { Icon } from "@/components/Icon";
 import { IconTile } from "@/components/IconTile";
@@ -55,20 +56,20 @@ export function DeviceSection({ pendingCount }: { pendingCount: number }): React
   return (
     <Group>
       <AppearanceRow />
-      <ListRow
-        leading={<IconTile icon="swap-horizontal" fill="teal" />}
+      <ActionRow
         title="Switch user"
-        subtitle="Keeps the data on this phone"
-        trailing={<Icon name="chevron-forward" />}
+        description="Keeps the data on this phone"
+        icon="swap-horizontal"
+        fill="teal"
         onPress={() => runAfterConfirmation(SWITCH_CONFIRMATION, switchCommand.run)}
       />
-      <ListRow
-        leading={<IconTile icon="trash" fill="slate" />}
+      <ActionRow
         title="Clear local data"
-        titleColor={isQueueEmpty ? "text" : "secondaryText"}
-        subtitle={isQueueEmpty ? "Downloads the voyages again" : "Available once everything is synced"}
-        trailing={isQueueEmpty ? <Icon name="chevron-forward" /> : null}
-        onPress={isQueueEmpty ? () => runAfterConfirmation(CLEAR_CONFIRMATION, clearCommand.run) : undefined}
+        description="Downloads the voyages again"
+        icon="trash"
+        fill="slate"
+        disabledReason={isQueueEmpty ? null : "Available once everything is synced"}
+        onPress={() => runAfterConfirmation(CLEAR_CONFIRMATION, clearCommand.run)}
       />
       <ListRow
         leading={<IconTile icon="log-out" fill="slate" />}

@@ -4,8 +4,8 @@ import { ListRow } from "@/components/ListRow";
 import { Pill } from "@/components/Pill";
 import { Section } from "@/components/Section";
 import { VoyageTile } from "@/components/voyages/VoyageTile";
+import { formatPassengerCount } from "@/components/voyages/voyageLabels";
 import { listVoyageSummaries } from "@/database/queries/voyages";
-import { formatQuantity } from "@/formatting/counts";
 import { formatDateRange } from "@/formatting/dates";
 import { useLiveQuery } from "@/hooks/useLiveQuery";
 
@@ -23,7 +23,7 @@ export function SavedVoyagesSection(): ReactNode {
             key={voyage.id}
             leading={<VoyageTile voyageId={voyage.id} size={40} />}
             title={voyage.name}
-            subtitle={`${formatDateRange(voyage)} · ${formatQuantity(voyage.counts.total, "passenger")}`}
+            subtitle={`${formatDateRange(voyage)} · ${formatPassengerCount(voyage.counts)}`}
             accessory={voyage.downloadState === "partial" ? <Pill label="Incomplete" tone="neutral" /> : null}
           />
         ))}

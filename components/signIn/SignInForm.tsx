@@ -69,7 +69,7 @@ export function SignInForm(): ReactNode {
       <View style={styles.footnote}>
         <Icon name="cloud-offline-outline" size={ICON_SIZE.sm} />
         <AppText variant="caption" color="secondaryText" isCentered style={styles.footnoteText}>
-          Works offline for {OFFLINE_ACCESS_HOURS} hours after&nbsp;you&nbsp;sign&nbsp;in
+          Works offline for {OFFLINE_ACCESS_HOURS} hours after sign-in
         </AppText>
       </View>
     </View>

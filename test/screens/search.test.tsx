@@ -142,14 +142,14 @@ describe("search without the server", () => {
     await typeQuery("maja");
 
     expect(
-      await screen.findByText(`${expectedCause} Searching only the 1 voyage saved on this phone.`)
+      await screen.findByText(`${expectedCause} Searching only the one voyage saved on this phone.`)
     ).toBeOnTheScreen();
   });
 
   it("accepts a response after reporting a slow server", async () => {
     const responders = deferSearchResponses(await renderSearch());
     await typeQuery("maja", 3000);
-    await screen.findByText("The server is slow. Searching only the 1 voyage saved on this phone.");
+    await screen.findByText("The server is slow. Searching only the one voyage saved on this phone.");
 
     responders.get("maja")(buildResponse(["Berg"]));
     await screen.findByText("Berg");

@@ -75,7 +75,7 @@ describe("settings screen", () => {
   it("disables clearing local data while changes are pending", async () => {
     await renderSettings({ steps: {} });
 
-    expect(screen.queryByRole("button", { name: /Clear local data/ })).toBeNull();
+    expect(screen.getByRole("button", { name: "Clear local data" })).toBeDisabled();
   });
 
   it("keeps the queue when the user is switched", async () => {

@@ -36,6 +36,18 @@ describe("sign-in screen", () => {
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it("plays the error haptic for a rejected login", async () => {
+    const app = await createTestApp(null);
+    const data = { error: { code: "invalidCredentials", message: "" } };
+    app.responses["POST /auth/login"] = { status: 401, data };
+    app.renderRoute("/");
+
+    await submitCredentials();
+
+    await screen.findByText("Wrong e-mail or password");
+    expect(app.adapters.haptics.playFeedback.mock.calls).toEqual([["error"]]);
+  });
+
   it("reports a captive portal's 401 as an unreachable server", async () => {
     const app = await createTestApp(null);
     app.responses["POST /auth/login"] = { status: 401, data: "<html>Log in to the Wi-Fi</html>" };
