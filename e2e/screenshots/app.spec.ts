@@ -41,9 +41,12 @@ test("unreadable local data", async ({ launchDevice }) => {
 
 test("unexpected error", async ({ launchDevice }) => {
   const device = await launchDevice("agent");
-  await device.setSimulation({ storageFault: "read" });
 
-  await device.openTab("Settings");
+  // Both run in one task, because a background query that fails in between would remove the tab.
+  await device.getByRole("tab", "Settings").evaluate((tab) => {
+    window.setSimulation({ storageFault: "read" });
+    tab.click();
+  });
 
   await expect(device.getText("Something went wrong")).toBeVisible();
   await saveScreenshots(device, "app/unexpected-error");

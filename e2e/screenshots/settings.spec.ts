@@ -78,9 +78,10 @@ test("offline access expired with a pending change", async ({ api, launchDevice 
   await addPassengerOffline(device);
   await device.setSimulation({ clockOffsetHours: 73 });
 
-  await device.restartApp();
+  // The app checks its offline access when it returns to the foreground.
+  await device.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 
-  await expect(device.getText(/1 change is safe/)).toBeVisible();
+  await expect(device.getText(/Your 72 hours are over. 1 change is safe/)).toBeVisible();
   await saveScreenshots(device, "sign-in/offline-access-expired");
 });
 
