@@ -55,6 +55,15 @@ export function retryChange(services: Services, changeId: string): Promise<void>
   });
 }
 
+export async function retryAllChanges(services: Services): Promise<void> {
+  const rejectedChanges = await services.database.read((connection) =>
+    listQueuedChanges(connection, { state: "rejected" })
+  );
+  for (const { change } of rejectedChanges) {
+    await retryChange(services, change.id);
+  }
+}
+
 /** Removes a rejected change, and the changes that it blocks, and restores the server's copy. */
 export function discardChange(services: Services, changeId: string): Promise<void> {
   return updateQueue(services, async (connection) => {

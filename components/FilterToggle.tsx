@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
@@ -27,7 +27,7 @@ export function FilterToggle({
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <TouchTarget role="checkbox" label={accessibleLabel} aria-checked={isSelected} onPress={onPress}>
+    <PressableArea role="checkbox" label={accessibleLabel} aria-checked={isSelected} onPress={onPress}>
       <View style={[styles.surface, surfaceStyle]}>
         {leading}
         <AppText
@@ -39,7 +39,7 @@ export function FilterToggle({
           {label}
         </AppText>
       </View>
-    </TouchTarget>
+    </PressableArea>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Icon, type IconName } from "@/components/Icon";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import type { ColorName } from "@/constants/colors";
 import { ICON_SIZE } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
@@ -23,8 +23,8 @@ export function IconButton({
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <TouchTarget label={label} onPress={onPress}>
+    <PressableArea label={label} onPress={onPress}>
       <Icon name={icon} size={size} color={colors[color]} />
-    </TouchTarget>
+    </PressableArea>
   );
 }

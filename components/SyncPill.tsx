@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { Pill, type PillProps } from "@/components/Pill";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { SPACING } from "@/constants/layout";
 import type { QueueCounts } from "@/database/changeQueue";
 import { isVoyageDownloaded } from "@/database/queries/voyages";
@@ -60,13 +60,13 @@ export function SyncPill(): ReactNode {
   }
   const pillProps = describeSync(syncState, queueCounts, isDownloadPending);
   return (
-    <TouchTarget
+    <PressableArea
       label={`Sync details: ${pillProps.label}`}
       onPress={() => router.navigate("/sync")}
       style={styles.target}
     >
       <Pill {...pillProps} />
-    </TouchTarget>
+    </PressableArea>
   );
 }
 

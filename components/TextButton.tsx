@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { AppText } from "@/components/AppText";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
 
 interface Props {
@@ -10,10 +10,10 @@ interface Props {
 
 export function TextButton({ label, onPress }: Props): ReactNode {
   return (
-    <TouchTarget label={label} onPress={onPress}>
+    <PressableArea label={label} onPress={onPress}>
       <AppText font="bold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color="primary">
         {label}
       </AppText>
-    </TouchTarget>
+    </PressableArea>
   );
 }

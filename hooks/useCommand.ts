@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import type { Services } from "@/commands/createServices";
-import { describeError, isExpectedError } from "@/hooks/describeError";
+import { formatErrorMessage, isExpectedError } from "@/hooks/formatErrorMessage";
 import { useAdapters, useServices } from "@/hooks/useServices";
 
 /** A failure is always shown: in an alert titled `errorTitle`, or by `onError`. */
@@ -22,7 +22,7 @@ export function useErrorAlert(): (title: string, error: unknown) => void {
   const { dialogs, haptics } = useAdapters();
   return (title, error) => {
     haptics.playFeedback("error");
-    dialogs.showMessage(title, describeError(error));
+    dialogs.showMessage(title, formatErrorMessage(error));
   };
 }
 

@@ -1,4 +1,4 @@
-import type { DownloadState } from "@/database/queries/voyages";
+import type { VoyageDownloadStatus } from "@/database/queries/voyages";
 import { useSyncFailure } from "@/hooks/useSyncFailure";
 
 const DOWNLOAD_LABELS = {
@@ -11,7 +11,10 @@ const DOWNLOAD_LABELS = {
 export type DownloadLabel = (typeof DOWNLOAD_LABELS)[keyof typeof DOWNLOAD_LABELS];
 
 /** `isAutomatic` is true for a voyage that sync downloads without the user opening it. */
-export function useDownloadLabel(downloadState: DownloadState, { isAutomatic = false } = {}): DownloadLabel {
+export function useDownloadLabel(
+  downloadState: VoyageDownloadStatus,
+  { isAutomatic = false } = {}
+): DownloadLabel {
   const syncFailure = useSyncFailure();
   const isScheduled = downloadState === "partial" || (downloadState === "notStarted" && isAutomatic);
   return DOWNLOAD_LABELS[isScheduled && syncFailure === null ? "inProgress" : downloadState];

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useId, useState } from "react";
 import type { PdfFile } from "@/adapters/interfaces/pdfTools";
 import { createReportPdf, type ReportRequest } from "@/commands/reportCommands";
-import { isExpectedError } from "@/hooks/describeError";
+import { isExpectedError } from "@/hooks/formatErrorMessage";
 import { useAdapters, useServices } from "@/hooks/useServices";
 
 interface ReportPdf {

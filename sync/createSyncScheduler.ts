@@ -3,7 +3,7 @@ import { calculateRetryDelayMs } from "@/sync/calculateRetryDelayMs";
 import type { SyncEngine, SyncScope } from "@/sync/createSyncEngine";
 
 export const OPEN_VOYAGE_INTERVAL_MS = 2000;
-export const FULL_SYNC_INTERVAL_MS = 30_000;
+const FULL_SYNC_INTERVAL_MS = 30_000;
 
 /** Decides when the sync engine runs. While it is stopped, requests have no effect. */
 export interface SyncScheduler {

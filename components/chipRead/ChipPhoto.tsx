@@ -4,9 +4,9 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
+import { PressableArea } from "@/components/PressableArea";
 import { Sheet } from "@/components/Sheet";
 import { SheetHeading } from "@/components/SheetHeading";
-import { TouchTarget } from "@/components/TouchTarget";
 import { FIXED_COLORS } from "@/constants/colors";
 import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import type { ChipPhotoState } from "@/hooks/useChipPhoto";
@@ -65,12 +65,12 @@ export function ChipPhoto({ photo }: { photo: ChipPhotoState }): ReactNode {
   }
   return (
     <>
-      <TouchTarget label="Enlarge the chip photo" onPress={() => setIsEnlarged(true)} style={frameStyle}>
+      <PressableArea label="Enlarge the chip photo" onPress={() => setIsEnlarged(true)} style={frameStyle}>
         <UncachedPhoto uri={photo.uri} onError={photo.onLoadError} />
         <View style={styles.badge}>
           <Icon name="expand" size={ICON_SIZE.sm} color={FIXED_COLORS.white} />
         </View>
-      </TouchTarget>
+      </PressableArea>
       {isEnlarged ? (
         <Sheet
           onClose={() => setIsEnlarged(false)}

@@ -1,6 +1,5 @@
-import { clamp } from "es-toolkit";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,12 +11,9 @@ import Svg, { Circle, Ellipse, G, Path, Rect, Text } from "react-native-svg";
 import { FILLS, FIXED_COLORS, TONES } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
 import { FONT_FAMILIES, TEXT_STYLES } from "@/constants/typography";
+import { useIllustrationSize } from "@/hooks/useIllustrationSize";
 import { useTheme } from "@/hooks/useTheme";
 
-const MIN_SIZE = 128;
-const MAX_SIZE = 264;
-/** The window height that the header, the footer and the content below the illustration need. */
-const RESERVED_HEIGHT = 560;
 const PULSE_SCALE = 0.86;
 const PULSE_TIMING = { duration: 900 };
 
@@ -76,7 +72,7 @@ export function PassportIllustration({
   isPulsing = false,
 }: PassportIllustrationProps): ReactNode {
   const { colors } = useTheme();
-  const size = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
+  const size = useIllustrationSize();
   const ringColor = colors[TONES[tone].container];
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

@@ -3,7 +3,7 @@ import { Button } from "@/components/Button";
 import { ChipReadLayout } from "@/components/chipRead/ChipReadLayout";
 import { EmptyState } from "@/components/EmptyState";
 import type { Passenger } from "@/domain/schemas/passenger";
-import { describeError } from "@/hooks/describeError";
+import { formatErrorMessage } from "@/hooks/formatErrorMessage";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const TITLE = "Chip read, but not saved";
@@ -22,7 +22,7 @@ export function SaveErrorStep({ passenger, error, isSaving, onRetry }: Props): R
       passenger={passenger}
       footer={<Button label="Save again" icon="refresh" isBusy={isSaving} onPress={onRetry} />}
     >
-      <EmptyState icon="alert-circle" fill="red" title={TITLE} message={describeError(error)} />
+      <EmptyState icon="alert-circle" fill="red" title={TITLE} message={formatErrorMessage(error)} />
     </ChipReadLayout>
   );
 }

@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
   icon: { position: "absolute", left: HORIZONTAL_PADDING },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE + SPACING.xxs,
     paddingLeft: HORIZONTAL_PADDING,
     paddingRight: HORIZONTAL_PADDING,

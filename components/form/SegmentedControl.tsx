@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <TouchTarget
+          <PressableArea
             key={option.value}
             role="radio"
             label={option.label}
@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </AppText>
             </View>
-          </TouchTarget>
+          </PressableArea>
         );
       })}
     </View>

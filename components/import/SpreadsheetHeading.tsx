@@ -1,6 +1,5 @@
-import { clamp } from "es-toolkit";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { AppText } from "@/components/AppText";
 import type { IconName } from "@/components/Icon";
@@ -8,12 +7,9 @@ import { IconTile } from "@/components/IconTile";
 import { FILLS, FIXED_COLORS } from "@/constants/colors";
 import { SPACING } from "@/constants/layout";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIllustrationSize } from "@/hooks/useIllustrationSize";
 import { useTheme } from "@/hooks/useTheme";
 
-const MIN_SIZE = 128;
-const MAX_SIZE = 264;
-/** The window height that the header, the footer and the content below the drawing need. */
-const RESERVED_HEIGHT = 560;
 const RING_COLORS = { blue: "primaryContainer", red: "redContainer", slate: "inset" } as const;
 const NAME_WIDTHS = [34, 24, 38, 28, 20];
 const ROW_HEIGHT = 23;
@@ -47,7 +43,7 @@ function SpreadsheetDrawing(): ReactNode {
 /** A passenger list with an icon on its corner, above a title. The drawing shrinks on a short screen. */
 export function SpreadsheetHeading({ icon, fill, title, message }: Props): ReactNode {
   const ringColor = useTheme().colors[RING_COLORS[fill]];
-  const size = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
+  const size = useIllustrationSize();
   useAnnouncement(title);
   return (
     <View style={styles.heading}>

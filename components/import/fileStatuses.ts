@@ -1,5 +1,5 @@
 import type { FileStatus } from "@/components/import/FileStatusStep";
-import { describeError } from "@/hooks/describeError";
+import { formatErrorMessage } from "@/hooks/formatErrorMessage";
 import type { FileRejection } from "@/hooks/usePassengerImport";
 import { NetworkError } from "@/sync/errors";
 
@@ -54,5 +54,5 @@ export function describeFileRejection({ code, message }: FileRejection): FileSta
 
 export function describeFailure(step: keyof typeof FAILURE_TEXTS, error: unknown): FileStatus {
   const icon = error instanceof NetworkError ? "cloud-offline" : "alert";
-  return { ...FAILURE_TEXTS[step], icon, fill: "slate", message: describeError(error) };
+  return { ...FAILURE_TEXTS[step], icon, fill: "slate", message: formatErrorMessage(error) };
 }

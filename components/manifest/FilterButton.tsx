@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { ICON_SIZE, RADIUS, SPACING } from "@/constants/layout";
 import { useTheme } from "@/hooks/useTheme";
 
@@ -14,7 +14,7 @@ export function FilterButton({ selectionCount, onPress }: Props): ReactNode {
   const { colors } = useTheme();
   const isActive = selectionCount > 0;
   return (
-    <TouchTarget label={isActive ? `Filters, ${selectionCount} selected` : "Filters"} onPress={onPress}>
+    <PressableArea label={isActive ? `Filters, ${selectionCount} selected` : "Filters"} onPress={onPress}>
       <View style={[styles.surface, isActive && { backgroundColor: colors.primary }]}>
         <Icon
           name="options-outline"
@@ -22,7 +22,7 @@ export function FilterButton({ selectionCount, onPress }: Props): ReactNode {
           color={isActive ? colors.textOnPrimary : colors.primary}
         />
       </View>
-    </TouchTarget>
+    </PressableArea>
   );
 }
 

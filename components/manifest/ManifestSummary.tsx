@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
+import { PressableArea } from "@/components/PressableArea";
 import { ProgressBar } from "@/components/ProgressBar";
-import { TouchTarget } from "@/components/TouchTarget";
 import { formatCheckInCount } from "@/components/voyages/voyageLabels";
 import { ICON_SIZE, MIN_TOUCH_SIZE, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import type { VoyageDetails } from "@/database/queries/voyages";
@@ -40,12 +40,12 @@ export function ManifestSummary({ details, onMissingDataPress }: Props): ReactNo
           </AppText>
         </View>
         {downloadState === "complete" && manifestCounts.missingData > 0 ? (
-          <TouchTarget label={missingDataLabel} onPress={onMissingDataPress} style={styles.link}>
+          <PressableArea label={missingDataLabel} onPress={onMissingDataPress} style={styles.link}>
             <AppText variant="caption" font="bold" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {missingDataLabel}
             </AppText>
             <Icon name="chevron-forward" size={ICON_SIZE.sm} color={colors.primary} />
-          </TouchTarget>
+          </PressableArea>
         ) : null}
       </View>
       <ProgressBar label="Check-in progress" value={counts.checkedIn} maxValue={counts.total} />

@@ -6,8 +6,8 @@ import { Group } from "@/components/Group";
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { PassengerName } from "@/components/PassengerName";
+import { PressableArea } from "@/components/PressableArea";
 import { StatusDot } from "@/components/StatusDot";
-import { TouchTarget } from "@/components/TouchTarget";
 import { FIELD_LABELS, STATUS_COLOR_LABELS } from "@/constants/labels";
 import { ICON_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { getPassengerPath } from "@/constants/routes";
@@ -34,7 +34,7 @@ export function MissingDataCard({ entry }: { entry: ManifestEntry }): ReactNode 
         />
         <View style={styles.fields}>
           {entry.missingFields.map((field) => (
-            <TouchTarget
+            <PressableArea
               key={field}
               label={`${FIELD_LABELS[field]}: add for ${formatFullName(entry)}`}
               onPress={() => router.navigate(`${passengerPath}/edit?field=${field}`)}
@@ -46,7 +46,7 @@ export function MissingDataCard({ entry }: { entry: ManifestEntry }): ReactNode 
                   {FIELD_LABELS[field]}
                 </AppText>
               </View>
-            </TouchTarget>
+            </PressableArea>
           ))}
         </View>
       </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { ICON_SIZE, SPACING } from "@/constants/layout";
 import type { FontName } from "@/constants/typography";
 import { useTheme } from "@/hooks/useTheme";
@@ -36,7 +36,7 @@ export function ValueRow({ label, value, font = "semibold" }: Props): ReactNode 
 export function MissingValueRow({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
   const { colors } = useTheme();
   return (
-    <TouchTarget
+    <PressableArea
       label={`${label}: missing`}
       onPress={onPress}
       style={[styles.row, { backgroundColor: colors.amberContainer }]}
@@ -50,7 +50,7 @@ export function MissingValueRow({ label, onPress }: { label: string; onPress: ()
         </AppText>
         <Icon name="chevron-forward" size={ICON_SIZE.sm} color={colors.amber} />
       </View>
-    </TouchTarget>
+    </PressableArea>
   );
 }
 

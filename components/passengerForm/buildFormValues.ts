@@ -1,6 +1,6 @@
 import { mapValues, pick } from "es-toolkit";
 import { parseNotes } from "@/domain/minors";
-import { passengerFieldsSchema } from "@/domain/schemas/passenger";
+import { PASSENGER_FIELDS } from "@/domain/schemas/passenger";
 import type { PassengerFormValues, PassengerSubmission } from "@/domain/schemas/passengerForm";
 import { formatDate } from "@/formatting/dates";
 
@@ -9,7 +9,7 @@ export function buildFormValues(fields: PassengerSubmission): PassengerFormValue
   const { birthDate, docExpiry } = fields;
   const { accompanyingAdult, otherNotes } = parseNotes(fields.notes);
   const values = {
-    ...pick(fields, passengerFieldsSchema.keyof().options),
+    ...pick(fields, PASSENGER_FIELDS),
     birthDate: birthDate && formatDate(birthDate),
     docExpiry: docExpiry && formatDate(docExpiry),
     notes: otherNotes,

@@ -8,7 +8,7 @@ import { PdfPages } from "@/components/report/PdfPages";
 import { PdfProgress } from "@/components/report/PdfProgress";
 import { Screen } from "@/components/Screen";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
-import { describeError } from "@/hooks/describeError";
+import { formatErrorMessage } from "@/hooks/formatErrorMessage";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useCommand } from "@/hooks/useCommand";
 import { useReportPdf } from "@/hooks/useReportPdf";
@@ -35,7 +35,7 @@ export function ReportPreview({ header, request, progressMessage }: Props): Reac
   if (error) {
     return (
       <Screen header={header} footer={<Button label="Try again" icon="refresh" onPress={retryCreation} />}>
-        <EmptyState icon="alert" fill="red" title={FAILURE_TITLE} message={describeError(error)} />
+        <EmptyState icon="alert" fill="red" title={FAILURE_TITLE} message={formatErrorMessage(error)} />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { FIXED_COLORS } from "@/constants/colors";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
@@ -37,7 +37,7 @@ function ModeToggle({ mode, onModeChange }: ModeToggleProps): ReactNode {
         const isSelected = value === mode;
         const contentColor = isSelected ? "background" : "text";
         return (
-          <TouchTarget
+          <PressableArea
             key={value}
             role="radio"
             label={label}
@@ -49,7 +49,7 @@ function ModeToggle({ mode, onModeChange }: ModeToggleProps): ReactNode {
             <AppText font="bold" color={contentColor} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {label}
             </AppText>
-          </TouchTarget>
+          </PressableArea>
         );
       })}
     </View>
@@ -62,12 +62,12 @@ export function ScanControls({ isModeFixed, onTypePress, ...toggleProps }: Props
   return (
     <View style={[styles.controls, { paddingBottom: bottom + SPACING.md }]}>
       {isModeFixed ? null : <ModeToggle {...toggleProps} />}
-      <TouchTarget label="Type it instead" onPress={onTypePress} style={styles.button}>
+      <PressableArea label="Type it instead" onPress={onTypePress} style={styles.button}>
         <Icon name="keypad-outline" color={colors.text} />
         <AppText font="bold" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           Type it instead
         </AppText>
-      </TouchTarget>
+      </PressableArea>
     </View>
   );
 }

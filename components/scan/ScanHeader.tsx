@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { FIXED_COLORS } from "@/constants/colors";
 import { ICON_SIZE, MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "@/constants/layout";
 import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
@@ -22,13 +22,13 @@ export function ScanHeader({ title, hasTorch, isTorchOn, onTorchChange }: Props)
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top + SPACING.sm }]}>
-      <TouchTarget
+      <PressableArea
         label="Close"
         onPress={router.back}
         style={[styles.button, { backgroundColor: colors.border }]}
       >
         <Icon name="close" size={ICON_SIZE.xl} color={colors.text} />
-      </TouchTarget>
+      </PressableArea>
       <AppText
         role="heading"
         variant="headline"
@@ -40,7 +40,7 @@ export function ScanHeader({ title, hasTorch, isTorchOn, onTorchChange }: Props)
         {title}
       </AppText>
       {hasTorch ? (
-        <TouchTarget
+        <PressableArea
           role="switch"
           label="Torch"
           aria-checked={isTorchOn}
@@ -48,7 +48,7 @@ export function ScanHeader({ title, hasTorch, isTorchOn, onTorchChange }: Props)
           style={[styles.button, { backgroundColor: isTorchOn ? colors.text : colors.border }]}
         >
           <Icon name="flashlight" size={ICON_SIZE.lg} color={isTorchOn ? colors.background : colors.text} />
-        </TouchTarget>
+        </PressableArea>
       ) : (
         <View style={styles.button} />
       )}

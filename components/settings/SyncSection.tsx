@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
-import { retryAllChanges } from "@/commands/retryAllChanges";
+import { retryAllChanges } from "@/commands/rejectedChangeCommands";
 import { forceSync } from "@/commands/syncCommands";
 import { Banner } from "@/components/Banner";
 import { Group } from "@/components/Group";

@@ -1,7 +1,7 @@
 import type { RejectedChange } from "@/database/queries/rejectedChanges";
 import type { PassengerPayload, PendingChange } from "@/domain/schemas/pendingChange";
 import { formatFullName } from "@/formatting/passengers";
-import { describeRejection } from "@/hooks/describeError";
+import { describeRejection } from "@/hooks/formatErrorMessage";
 
 const ACTION_NOUNS: Record<PassengerPayload["action"], string> = {
   create: "Details",

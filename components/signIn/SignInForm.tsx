@@ -14,7 +14,7 @@ import { SessionEndBanner } from "@/components/signIn/SessionEndBanner";
 import { TOO_MANY_ATTEMPTS_MESSAGE } from "@/constants/labels";
 import { CONTENT_COLUMN, ICON_SIZE, SPACING } from "@/constants/layout";
 import { loginRequestSchema } from "@/domain/schemas/api";
-import { describeError } from "@/hooks/describeError";
+import { formatErrorMessage } from "@/hooks/formatErrorMessage";
 import { useCommand } from "@/hooks/useCommand";
 import { useAdapters } from "@/hooks/useServices";
 import { OFFLINE_ACCESS_HOURS } from "@/sync/createSessionManager";
@@ -26,7 +26,7 @@ const ERROR_MESSAGES: Record<string, string> = {
 };
 
 function describeSignInError(error: unknown): string {
-  return (error instanceof ApiError && ERROR_MESSAGES[error.code]) || describeError(error);
+  return (error instanceof ApiError && ERROR_MESSAGES[error.code]) || formatErrorMessage(error);
 }
 
 export function SignInForm(): ReactNode {

@@ -12,7 +12,7 @@ import type { AccountProps } from "@/components/staff/AccountLoader";
 import { AccountSummary } from "@/components/staff/AccountSummary";
 import { LAST_ADMIN_MESSAGE } from "@/components/staff/roles";
 import { StaffOfflineBanner } from "@/components/staff/StaffOfflineBanner";
-import { describeError } from "@/hooks/describeError";
+import { formatErrorMessage } from "@/hooks/formatErrorMessage";
 import { useCommand } from "@/hooks/useCommand";
 import { useAdapters } from "@/hooks/useServices";
 import { useStaffCacheUpdate } from "@/hooks/useStaffUsers";
@@ -32,7 +32,7 @@ function buildDeactivationConfirmation(displayName: string, isOwnAccount: boolea
 function describeActivationError(error: unknown): string {
   return error instanceof ApiError && error.code === "lastActiveAdmin"
     ? `${LAST_ADMIN_MESSAGE}.`
-    : describeError(error);
+    : formatErrorMessage(error);
 }
 
 export function AccountDetails({ user, isOwnAccount, isLastAdmin }: AccountProps): ReactNode {

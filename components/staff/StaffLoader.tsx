@@ -5,7 +5,7 @@ import { LoadingState } from "@/components/LoadingState";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import type { StaffUser } from "@/domain/schemas/staffUser";
-import { describeError } from "@/hooks/describeError";
+import { formatErrorMessage } from "@/hooks/formatErrorMessage";
 import { useStaffUsers } from "@/hooks/useStaffUsers";
 import { NetworkError } from "@/sync/errors";
 
@@ -17,7 +17,7 @@ const OFFLINE_TEXTS = {
 function describeFailure(error: Error): typeof OFFLINE_TEXTS {
   return error instanceof NetworkError
     ? OFFLINE_TEXTS
-    : { title: "Accounts not loaded", message: describeError(error) };
+    : { title: "Accounts not loaded", message: formatErrorMessage(error) };
 }
 
 /** Shows the loading and failure screens until the accounts have loaded once. */

@@ -1,7 +1,8 @@
 import { intersection } from "es-toolkit";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { editVoyage, listChangedFields, readRejectedVoyageFields } from "@/commands/voyageCommands";
+import { readRejectedVoyageFields } from "@/commands/rejectedVoyageChanges";
+import { editVoyage, listChangedFields } from "@/commands/voyageCommands";
 import { Screen } from "@/components/Screen";
 import { RulesBanner } from "@/components/voyageForm/RulesBanner";
 import { VoyageForm } from "@/components/voyageForm/VoyageForm";

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { TouchTarget } from "@/components/TouchTarget";
+import { PressableArea } from "@/components/PressableArea";
 import { formatShipAndDates, formatStatusCounts } from "@/components/voyages/voyageLabels";
 import type { VoyageSummary } from "@/database/queries/voyages";
 
@@ -21,13 +21,13 @@ export function VoyageButton({ voyage, detailLabels, children }: Props): ReactNo
     formatStatusCounts(voyage.counts),
   ];
   return (
-    <TouchTarget
+    <PressableArea
       label={labels.join(". ")}
       onPress={() => router.navigate(`/voyages/${voyage.id}`)}
       style={styles.button}
     >
       {children}
-    </TouchTarget>
+    </PressableArea>
   );
 }
 

@@ -12,12 +12,12 @@ interface VoyageSyncRow {
   serverCountsJson: string | null;
 }
 
-export type DownloadState = "notStarted" | "partial" | "complete";
+export type VoyageDownloadStatus = "notStarted" | "partial" | "complete";
 
 export interface VoyageSummary extends Pick<Voyage, "id" | "name" | "ship" | "startDate" | "endDate"> {
   /** Counted on this device once the download is complete; until then, as the server last reported them. */
   counts: VoyageCounts;
-  downloadState: DownloadState;
+  downloadState: VoyageDownloadStatus;
 }
 
 export interface VoyageDetails extends Pick<VoyageSummary, "counts" | "downloadState"> {
@@ -28,7 +28,7 @@ export interface VoyageDetails extends Pick<VoyageSummary, "counts" | "downloadS
   manifestCounts: ManifestCounts;
 }
 
-function getDownloadState({ cursor, isDownloaded }: VoyageSyncRow): DownloadState {
+function getDownloadState({ cursor, isDownloaded }: VoyageSyncRow): VoyageDownloadStatus {
   if (isDownloaded) {
     return "complete";
   }

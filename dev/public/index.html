@@ -21,6 +21,10 @@
       display: flex !important;
       visibility: hidden;
     }
+    /* A text input shrinks to its box, as on a device. */
+    input {
+      min-width: 0;
+    }
     /* Devices draw no focus ring, and the app draws its own focus border. */
     input,
     textarea,

@@ -11,14 +11,12 @@ import {
   BLANK_PASSENGER_FIELDS,
   hasName,
   isFutureBirthDate,
+  PASSENGER_FIELDS,
   type Passenger,
   type PassengerFields,
-  passengerFieldsSchema,
 } from "@/domain/schemas/passenger";
 import type { PassengerChange, PassengerPayload } from "@/domain/schemas/pendingChange";
 import { ChangeRejectedError } from "@/domain/schemas/rejection";
-
-const PASSENGER_FIELDS = passengerFieldsSchema.keyof().options;
 
 export const NO_OVERRIDE = {
   override: "none",

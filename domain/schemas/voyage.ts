@@ -11,6 +11,7 @@ export const voyageFieldsSchema = z.strictObject({
   rulesText: createMultilineSchema(30_000).min(1, "Enter the rules that passengers sign"),
 });
 export type VoyageFields = z.infer<typeof voyageFieldsSchema>;
+export const VOYAGE_FIELDS: (keyof VoyageFields)[] = voyageFieldsSchema.keyof().options;
 
 export const voyageSchema = versionedRecordSchema.extend({
   name: z.string(),

@@ -1,4 +1,5 @@
-import { createVoyage, editVoyage, readRejectedVoyageFields } from "@/commands/voyageCommands";
+import { readRejectedVoyageFields } from "@/commands/rejectedVoyageChanges";
+import { createVoyage, editVoyage } from "@/commands/voyageCommands";
 import { buildVoyageFields } from "@/test/support/builders";
 import type { TestDevice } from "@/test/support/device/createTestDevice";
 import { addLocalPassenger } from "@/test/support/device/localRecords";

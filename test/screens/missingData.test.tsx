@@ -5,7 +5,7 @@ import { saveVoyageList } from "@/database/savePulledRecords";
 import { buildVoyage } from "@/test/support/builders";
 import { addDownloadedVoyage, addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp } from "@/test/support/screens/createTestApp";
-import { pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
 
 const VOYAGE = buildVoyage();
 const PATH = `/voyages/${VOYAGE.id}/missing-data`;

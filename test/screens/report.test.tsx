@@ -6,7 +6,8 @@ import { savePassengerPage } from "@/database/savePulledRecords";
 import { buildPassenger, buildVoyage } from "@/test/support/builders";
 import { addLocalPassenger } from "@/test/support/device/localRecords";
 import { createTestApp } from "@/test/support/screens/createTestApp";
-import { openPassengerScreen, pressButton } from "@/test/support/screens/openPassengerScreen";
+import { pressButton } from "@/test/support/screens/interactions";
+import { openPassengerScreen } from "@/test/support/screens/openPassengerScreen";
 
 const VOYAGE = buildVoyage();
 const VOYAGE_FILE_NAME = "Pierside-Boarding-report-Norwegian-Fjords-2027-06-03-1200.pdf";

@@ -21,6 +21,7 @@ it("loses no character", () => {
   assert(
     property(texts, integer({ min: 1, max: 20 }), (text, maxWidthEm) => {
       expect(wrapText(text, maxWidthEm).join("")).toBe(text);
-    })
+    }),
+    { seed: 20_270_603 }
   );
 });

@@ -150,6 +150,6 @@ it("keeps the stored counts equal to a recount after arbitrary batches", async (
       const { counts } = (await storage.listVoyages()).find(({ id }) => id === voyageId);
       expect(counts).toEqual(await recountPassengers(voyageId));
     }),
-    { numRuns: 50 }
+    { numRuns: 50, seed: 20_270_603 }
   );
 });

@@ -3,7 +3,10 @@ import type { Services } from "@/commands/createServices";
 import { checkInPassenger, createPassenger, type PassengerInput } from "@/commands/passengerCommands";
 import { saveDocumentCheck } from "@/commands/saveDocumentCheck";
 import { saveSignature } from "@/commands/saveSignature";
-import { findPassengerDetails, type PassengerDetails } from "@/database/queries/passengerDetails";
+import {
+  type PassengerDetails,
+  getPassengerDetails as readPassengerDetails,
+} from "@/database/queries/passengerDetails";
 import { savePassengerPage } from "@/database/savePulledRecords";
 import type { Voyage } from "@/domain/schemas/voyage";
 import { buildDocumentCheck, buildPassengerFields, buildStrokes, buildVoyage } from "@/test/support/builders";
@@ -14,15 +17,8 @@ export interface BoardingSteps {
   checkedIn?: boolean;
 }
 
-export async function getPassengerDetails(
-  { database }: Services,
-  passengerId: string
-): Promise<PassengerDetails> {
-  const details = await database.read((connection) => findPassengerDetails(connection, passengerId));
-  if (!details) {
-    throw new Error(`Passenger ${passengerId} is not on the device`);
-  }
-  return details;
+export function getPassengerDetails({ database }: Services, passengerId: string): Promise<PassengerDetails> {
+  return database.read((connection) => readPassengerDetails(connection, passengerId));
 }
 
 /** Stores a voyage as if it had been downloaded completely. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 import type { PassengerInput } from "@/commands/passengerCommands";
 import { getPassengerPath } from "@/constants/routes";
 import type { PassengerDetails } from "@/database/queries/passengerDetails";
@@ -40,8 +40,4 @@ export async function openPassengerScreen(options: Options = {}): Promise<Passen
     passengerPath,
     getStoredDetails: () => getPassengerDetails(app.services, details.passenger.id),
   };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }

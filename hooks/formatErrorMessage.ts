@@ -21,7 +21,7 @@ export function describeRejection(code: string): string {
 }
 
 /** Returns the sentence that a user sees for `error`. */
-export function describeError(error: unknown): string {
+export function formatErrorMessage(error: unknown): string {
   if (error instanceof ChangeRejectedError || isPermanentApiError(error)) {
     return `${describeRejection(error.code)}.`;
   }

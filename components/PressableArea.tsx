@@ -10,7 +10,7 @@ interface Props extends Omit<PressableProps, "style" | "onPress"> {
 }
 
 /** Gives smaller content a 48 dp touch area, and dims it while it is pressed. */
-export function TouchTarget({ label, onPress, style, ...pressableProps }: Props): ReactNode {
+export function PressableArea({ label, onPress, style, ...pressableProps }: Props): ReactNode {
   return (
     <Pressable
       role="button"
