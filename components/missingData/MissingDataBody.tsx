@@ -37,10 +37,7 @@ export function MissingDataBody({ result, selectField, loadNextPage }: Props): R
         title="Nothing is missing"
         message="Every passenger on this voyage has all the details needed to board."
       >
-        <Button
-          label="Back to the manifest"
-          onPress={() => router.dismissTo(`/voyages/${details.voyage.id}`)}
-        />
+        <Button label="Back to manifest" onPress={() => router.dismissTo(`/voyages/${details.voyage.id}`)} />
       </EmptyState>
     );
   }
