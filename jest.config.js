@@ -45,4 +45,6 @@ module.exports = {
   projects: [nodeProject, createScreenProject("ios"), createScreenProject("android")],
   // The first screen test of a file compiles the whole app when the transform cache is empty.
   testTimeout: 120_000,
+  // Each screen test file loads the whole app, so workers are replaced before they run out of memory.
+  workerIdleMemoryLimit: "1500MB",
 };

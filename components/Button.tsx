@@ -5,10 +5,13 @@ import { Icon, type IconName } from "@/components/Icon";
 import { FILLS, type Fill, type ThemeColors } from "@/constants/colors";
 import { BUTTON_HEIGHT, EDGE_HEIGHT, RADIUS, SPACING } from "@/constants/layout";
 import { MAX_BAR_FONT_SCALE } from "@/constants/typography";
+import { useScaledWindowWidth } from "@/hooks/useScaledWindowWidth";
 import { useTheme } from "@/hooks/useTheme";
 
 const VARIANT_FILLS = { primary: FILLS.blue, success: FILLS.green, destructive: FILLS.red };
 const BUTTON_ICON_SIZE = 22;
+/** In a narrower window, buttons that share a row show only their labels. */
+const MIN_ICON_ROW_WIDTH = 360;
 
 type ButtonVariant = keyof typeof VARIANT_FILLS | "secondary";
 
@@ -45,6 +48,7 @@ export function Button({
   isBusy = false,
   flexGrow,
 }: Props): ReactNode {
+  const hasRoomForIcon = useScaledWindowWidth() >= MIN_ICON_ROW_WIDTH || flexGrow === undefined;
   const isDisabled = Boolean(disabledReason);
   const { surface, edge, content } = getFill(variant, isDisabled, useTheme().colors);
   const borderColor = variant === "secondary" ? edge : surface;
@@ -66,7 +70,7 @@ export function Button({
             style={[styles.surface, { backgroundColor: surface, borderColor }, pressed && styles.pressed]}
           >
             <View style={[styles.content, isBusy && styles.hidden]}>
-              {icon ? <Icon name={icon} size={BUTTON_ICON_SIZE} color={content} /> : null}
+              {icon && hasRoomForIcon ? <Icon name={icon} size={BUTTON_ICON_SIZE} color={content} /> : null}
               <AppText
                 variant="headline"
                 isCentered

@@ -6,7 +6,8 @@ import { Section } from "@/components/Section";
 import { SheetHeading } from "@/components/SheetHeading";
 import { CandidateList } from "@/components/scan/CandidateList";
 import { STATUS_REASON_LABELS } from "@/constants/labels";
-import { toPassportFields } from "@/domain/documents/comparePassport";
+import { comparePassport, toPassportFields } from "@/domain/documents/comparePassport";
+import { formatFieldList } from "@/formatting/fieldLists";
 import { formatFullName } from "@/formatting/passengers";
 import type { PassportScan } from "@/hooks/usePassportScan";
 
@@ -15,13 +16,20 @@ interface Props {
   scan: PassportScan;
 }
 
-function describeResult({ kind, details }: ComparedScanResult): { title: string; message: string } {
-  const name = formatFullName(details.passenger);
-  switch (kind) {
+function formatDifferingIdentifiers({ details, passport }: ComparedScanResult): string {
+  const { mismatchFields } = comparePassport(details.passenger, toPassportFields(passport.fields));
+  return formatFieldList(
+    mismatchFields.filter((field) => field === "birthDate" || field === "docNumber")
+  ).toLowerCase();
+}
+
+function describeResult(result: ComparedScanResult): { title: string; message: string } {
+  const name = formatFullName(result.details.passenger);
+  switch (result.kind) {
     case "mismatch":
       return {
         title: STATUS_REASON_LABELS.documentMismatch,
-        message: `Check the marked values on the photo page. If you confirm, ${name} cannot board.`,
+        message: `Check the ${formatDifferingIdentifiers(result)} on the photo page. If you confirm, ${name} cannot board.`,
       };
     case "unconfirmed":
       return {

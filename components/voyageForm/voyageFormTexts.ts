@@ -18,8 +18,8 @@ export function buildRulesConfirmation(
 ): Confirmation {
   const sentences = compact([
     signedCount === 0
-      ? "No signatures become stale."
-      : `${formatQuantity(signedCount, "signature becomes", "signatures become")} stale and must be collected again.`,
+      ? "Nobody has signed the current rules."
+      : `${formatQuantity(signedCount, "signature")} will no longer count and must be collected again.`,
     checkedInCount > 0 && `That includes ${formatQuantity(checkedInCount, "passenger")} already on board.`,
     !isSynced && "Signatures that other phones collected since the last sync are not counted.",
   ]);

@@ -4,8 +4,8 @@ import { versionedRecordSchema } from "@/domain/schemas/versioning";
 
 /** The fields that a user enters. */
 export const voyageFieldsSchema = z.strictObject({
-  name: createSingleLineSchema(100).min(1, "Enter the voyage's name"),
-  ship: createSingleLineSchema(100).min(1, "Enter the ship's name"),
+  name: createSingleLineSchema(100).min(1, "Enter the voyage’s name"),
+  ship: createSingleLineSchema(100).min(1, "Enter the ship’s name"),
   startDate: isoDateSchema,
   endDate: isoDateSchema,
   rulesText: createMultilineSchema(30_000).min(1, "Enter the rules that passengers sign"),

@@ -59,7 +59,7 @@ test.describe("with the seeded voyages", () => {
 
     await device.getField("Boarding rules").fill(PREVIOUS_RULES_TEXT);
     await device.pressButton("Save");
-    await expect(device.getText(/signatures become stale/)).toBeVisible();
+    await expect(device.getText(/signatures will no longer count/)).toBeVisible();
     await saveScreenshots(device, "voyage-form/rules-change-warning");
   });
 });

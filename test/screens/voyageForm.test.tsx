@@ -124,7 +124,11 @@ describe("edit voyage", () => {
     await pressButton("Save");
 
     expect(app.adapters.dialogs.requestConfirmation.mock.calls).toMatchObject([
-      [{ message: expect.stringMatching(/^2 signatures become stale.* 1 passenger already on board/) }],
+      [
+        {
+          message: expect.stringMatching(/^2 signatures will no longer count.* 1 passenger already on board/),
+        },
+      ],
     ]);
   });
 

@@ -237,7 +237,7 @@ describe("the voyage list", () => {
 
     await device.synchronize();
 
-    await expect(device.getDetails(fixture.passengerId)).rejects.toThrow("is not on the device");
+    await expect(device.getDetails(fixture.passengerId)).rejects.toThrow("is not on this device");
   });
 
   it("updates the counts of a voyage that is not downloaded", async () => {
