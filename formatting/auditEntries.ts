@@ -135,7 +135,7 @@ export function describeAuditEntry(entry: AuditEntry, evidence: Evidence): Audit
     note,
     entry.detail && `Reason: ${entry.detail}`,
     ...entry.changedValues.map(describeChangedValue),
-    entry.merged && "Merged with a change from another phone",
+    entry.merged && "Changes from two phones were merged",
     ...entry.keptValues.map(describeKeptValue),
     entry.pushedByName && `Synced later by ${entry.pushedByName}`,
   ]);

@@ -15,7 +15,7 @@ describe("describeAuditEntry", () => {
     ["Reason: Wrong twin", { action: "undoCheckIn", detail: "Wrong twin" }],
     ["Synced later by Noor Sandvik", { pushedByName: "Noor Sandvik" }],
     ["The status was red when this check-in synced", { action: "checkIn", status: "red" }],
-    ["Merged with a change from another phone", { merged: true }],
+    ["Changes from two phones were merged", { merged: true }],
     ["Cabin added: 8042", { changedValues: [{ field: "cabin", previousValue: null, value: "8042" }] }],
     [
       "Passport expiry changed from 9 Feb 2030 to empty",
