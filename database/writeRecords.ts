@@ -7,7 +7,7 @@ import {
 } from "@/database/schema";
 import type { RecordSet } from "@/domain/changes/types";
 import type { Passenger } from "@/domain/schemas/passenger";
-import { buildManifestSearchText, buildSearchText } from "@/domain/search/buildSearchText";
+import { appendCabinToken, buildSearchText } from "@/domain/search/buildSearchText";
 import { buildSortKey } from "@/domain/search/buildSortKey";
 import { getMissingFields } from "@/domain/status/requiredFields";
 
@@ -26,12 +26,13 @@ function buildManifestEntry(passenger: Passenger): ManifestEntriesTable {
     statusReasons,
     override,
   } = passenger;
+  const searchText = buildSearchText(passenger);
   return {
     passengerId: passenger.id,
     voyageId,
     sortKey: buildSortKey(passenger),
-    searchText: buildSearchText(passenger),
-    manifestSearchText: buildManifestSearchText(passenger),
+    searchText,
+    manifestSearchText: appendCabinToken(searchText, cabin),
     givenNames,
     surname,
     cabin,

@@ -33,7 +33,7 @@ export function buildSearchText(passenger: PassengerFields): string {
   ]);
 }
 
-/** Returns the text of `buildSearchText` plus the cabin, which is meaningful only within one voyage. */
-export function buildManifestSearchText(passenger: PassengerFields): string {
-  return buildSearchText(passenger) + joinTokens([toPlainToken(passenger.cabin)]);
+/** Extends a result of `buildSearchText` by `cabin`, which is meaningful only within one voyage. */
+export function appendCabinToken(searchText: string, cabin: string | null): string {
+  return searchText + joinTokens([toPlainToken(cabin)]);
 }

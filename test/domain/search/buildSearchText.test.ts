@@ -1,5 +1,5 @@
 import { BLANK_PASSENGER_FIELDS } from "@/domain/schemas/passenger";
-import { buildManifestSearchText, buildSearchText } from "@/domain/search/buildSearchText";
+import { appendCabinToken, buildSearchText } from "@/domain/search/buildSearchText";
 import { parseSearchQuery } from "@/domain/search/parseSearchQuery";
 import { buildPassengerFields } from "@/test/support/builders";
 
@@ -81,12 +81,14 @@ describe("buildSearchText", () => {
   });
 });
 
-describe("buildManifestSearchText", () => {
+describe("appendCabinToken", () => {
   it.each([
     ["1988", { cabin: "1988" }],
     ["b214", { cabin: "B-214" }],
     ["8042 berg", { cabin: "8042", surname: "Berg" }],
   ])("matches the query %j to %j", (query, fields) => {
-    expect(isMatch(query, buildManifestSearchText(buildPassengerFields(fields)))).toBe(true);
+    const searchText = appendCabinToken(buildSearchText(buildPassengerFields(fields)), fields.cabin);
+
+    expect(isMatch(query, searchText)).toBe(true);
   });
 });
