@@ -1,9 +1,10 @@
 import { alpha2ToAlpha3, getNames, registerLocale } from "i18n-iso-countries";
 import englishLocale from "i18n-iso-countries/langs/en.json";
+import { ICAO_CODE_NAMES } from "@/domain/icaoCodeNames";
 
 registerLocale(englishLocale);
 
-/** Everyday names where the library's first name is a formal one, and the ICAO 9303 codes outside ISO 3166. */
+/** Everyday names where the library's first name is a formal one. */
 const NAME_OVERRIDES: Record<string, string> = {
   CHN: "China",
   FSM: "Micronesia",
@@ -15,17 +16,6 @@ const NAME_OVERRIDES: Record<string, string> = {
   TWN: "Taiwan",
   TZA: "Tanzania",
   USA: "United States",
-  GBD: "British Overseas Territories citizen",
-  GBN: "British National (Overseas)",
-  GBO: "British Overseas citizen",
-  GBP: "British protected person",
-  GBS: "British subject",
-  RKS: "Kosovo",
-  UNO: "United Nations",
-  XXA: "Stateless person",
-  XXB: "Refugee",
-  XXC: "Other refugee",
-  XXX: "Unspecified nationality",
 };
 
 const ISO_NAMES = Object.entries(getNames("en")).map(([alpha2Code, name]) => [
@@ -34,7 +24,11 @@ const ISO_NAMES = Object.entries(getNames("en")).map(([alpha2Code, name]) => [
 ]);
 
 /** Maps a 3-letter code to its English name. */
-export const COUNTRY_NAMES: Record<string, string> = { ...Object.fromEntries(ISO_NAMES), ...NAME_OVERRIDES };
+export const COUNTRY_NAMES: Record<string, string> = {
+  ...Object.fromEntries(ISO_NAMES),
+  ...NAME_OVERRIDES,
+  ...ICAO_CODE_NAMES,
+};
 
 /** "Sweden · SWE", or only the code if it has no name. */
 export function formatCountry(code: string): string {

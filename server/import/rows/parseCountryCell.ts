@@ -1,11 +1,10 @@
 import { getAlpha2Codes, getNames, numericToAlpha3 } from "i18n-iso-countries";
 import { getNames as getNationalities } from "i18n-nationality";
+import { ICAO_CODE_NAMES } from "@/domain/icaoCodeNames";
 import { toPlainToken } from "@/domain/search/searchTokens";
 import type { CellResult } from "@/server/import/types";
 
 const OTHER_LANGUAGES = ["de", "fr", "es", "it", "pt", "nl", "sv", "nb", "da", "fi", "pl"];
-/** The ICAO 9303 codes outside ISO 3166. */
-const ICAO_CODES = ["GBD", "GBN", "GBO", "GBP", "GBS", "RKS", "UNO", "XXA", "XXB", "XXC", "XXX"];
 const NUMERIC_CODE_PATTERN = /^\d{3}$/;
 const NOISE_PATTERN = /^the |\(the\)| citizen$/gi;
 
@@ -53,7 +52,7 @@ function buildCodesByToken(): Map<string, string> {
   const entries = [
     ...spellingTables.flatMap(Object.entries).map(([alpha2, names]) => [alpha3Codes[alpha2], [names].flat()]),
     ...Object.entries(alpha3Codes).map(([alpha2, alpha3]) => [alpha3, [alpha2, alpha3]]),
-    ...ICAO_CODES.map((code) => [code, [code]]),
+    ...Object.keys(ICAO_CODE_NAMES).map((code) => [code, [code]]),
     ...Object.entries(EXTRA_SPELLINGS),
   ] as [code: string, spellings: string[]][];
   return new Map(entries.flatMap(([code, spellings]) => spellings.map((text) => [toToken(text), code])));
