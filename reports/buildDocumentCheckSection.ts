@@ -1,7 +1,7 @@
 import type { DocumentCheck } from "@/domain/schemas/documentCheck";
 import { evaluateDocumentChecks } from "@/domain/status/evaluateDocumentChecks";
 import { describeMismatch } from "@/formatting/boarding";
-import type { Section } from "@/reports/layout/paginate";
+import type { Section } from "@/reports/layout/paginateSections";
 import { buildTableSection } from "@/reports/layout/tableSections";
 import type { Paragraph } from "@/reports/layout/textBlocks";
 import { formatZonedTimestamp } from "@/reports/timestamps";

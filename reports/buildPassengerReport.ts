@@ -10,7 +10,7 @@ import { renderQrCode } from "@/reports/drawings";
 import { buildMetadataSection, buildTitleSection } from "@/reports/headerSections";
 import { html } from "@/reports/html";
 import { CONTENT_WIDTH } from "@/reports/layout/metrics";
-import { createBlockSection, type Section } from "@/reports/layout/paginate";
+import { createBlockSection, type Section } from "@/reports/layout/paginateSections";
 import { renderDocument } from "@/reports/layout/renderDocument";
 import { buildFieldSection, type Field } from "@/reports/layout/tableSections";
 import { buildProseSection, buildTextBlock, type Paragraph } from "@/reports/layout/textBlocks";

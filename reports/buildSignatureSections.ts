@@ -3,7 +3,7 @@ import type { Passenger } from "@/domain/schemas/passenger";
 import type { Signature } from "@/domain/schemas/signature";
 import { formatFullName } from "@/formatting/passengers";
 import { html } from "@/reports/html";
-import { type Block, createBlockSection, type Section } from "@/reports/layout/paginate";
+import { type Block, createBlockSection, type Section } from "@/reports/layout/paginateSections";
 import {
   buildHeadingBlock,
   buildProseSection,

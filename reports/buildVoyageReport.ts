@@ -9,7 +9,7 @@ import { formatListName } from "@/formatting/passengers";
 import { buildFileName } from "@/reports/buildFileName";
 import { buildMetadataSection, buildTitleSection } from "@/reports/headerSections";
 import { type Html, html } from "@/reports/html";
-import { createBlockSection, type Section } from "@/reports/layout/paginate";
+import { createBlockSection, type Section } from "@/reports/layout/paginateSections";
 import { renderDocument } from "@/reports/layout/renderDocument";
 import { buildFieldSection, buildTableSection, type Column } from "@/reports/layout/tableSections";
 import { buildTextBlock, type Paragraph } from "@/reports/layout/textBlocks";

@@ -3,7 +3,7 @@ import { formatCount } from "@/formatting/counts";
 import { renderLogo } from "@/reports/drawings";
 import { html } from "@/reports/html";
 import { CONTENT_WIDTH } from "@/reports/layout/metrics";
-import { createBlockSection, type Section } from "@/reports/layout/paginate";
+import { createBlockSection, type Section } from "@/reports/layout/paginateSections";
 import { buildFieldSection } from "@/reports/layout/tableSections";
 import { buildTextBlock, joinParts } from "@/reports/layout/textBlocks";
 import { formatZonedTimestamp } from "@/reports/timestamps";

@@ -1,7 +1,7 @@
 import { APP_NAME } from "@/constants/labels";
 import { html } from "@/reports/html";
 import { CONTENT_HEIGHT, CONTENT_WIDTH } from "@/reports/layout/metrics";
-import { paginate, type Section } from "@/reports/layout/paginate";
+import { paginateSections, type Section } from "@/reports/layout/paginateSections";
 import { STYLE_SHEET } from "@/reports/layout/styleSheet";
 import { buildTextBlock, joinParts } from "@/reports/layout/textBlocks";
 
@@ -13,7 +13,7 @@ export function renderDocument(titleParts: string[], sections: Section[]): strin
   const title = joinParts([APP_NAME, ...titleParts]);
   const footer = buildTextBlock([{ text: title, variant: "caption" }], FOOTER_TEXT_WIDTH);
   const bodyHeight = CONTENT_HEIGHT - footer.height;
-  const pages = paginate(sections, bodyHeight).map(
+  const pages = paginateSections(sections, bodyHeight).map(
     (content, index, { length: pageCount }) => html`<div class="page">
       <div style="min-height: ${bodyHeight}px">${content}</div>
       <footer class="row">

@@ -1,7 +1,7 @@
 import { chunk, memoize } from "es-toolkit";
 import { html } from "@/reports/html";
 import { CELL_PADDING, CONTENT_WIDTH, ROW_BORDER_WIDTH } from "@/reports/layout/metrics";
-import type { Block, Section } from "@/reports/layout/paginate";
+import type { Block, Section } from "@/reports/layout/paginateSections";
 import { buildHeadingBlock, buildTextBlock, type Paragraph } from "@/reports/layout/textBlocks";
 
 const FIELD_COLUMN_COUNT = 4;

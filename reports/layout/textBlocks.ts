@@ -9,7 +9,7 @@ import {
   PRINT_TEXT_STYLES,
   type PrintTextVariant,
 } from "@/reports/layout/metrics";
-import type { Block, Section } from "@/reports/layout/paginate";
+import type { Block, Section } from "@/reports/layout/paginateSections";
 import { wrapText } from "@/reports/layout/wrapText";
 
 const BOLD_WEIGHT = 700;

@@ -25,7 +25,7 @@ export function createBlockSection(block: Block): Section {
 }
 
 /** Returns the content of each page. A section without blocks is omitted. */
-export function paginate(sections: Section[], pageHeight: number): Html[] {
+export function paginateSections(sections: Section[], pageHeight: number): Html[] {
   let page = new Map<Section, Html[]>();
   let usedHeight = 0;
   const pages = [page];

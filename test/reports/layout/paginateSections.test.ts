@@ -1,6 +1,6 @@
 import { html } from "@/reports/html";
 import { SECTION_GAP } from "@/reports/layout/metrics";
-import { paginate, type Section } from "@/reports/layout/paginate";
+import { paginateSections, type Section } from "@/reports/layout/paginateSections";
 
 /** The header takes 100 pixels, including the gap. Each block renders its height. */
 function buildSection(title: string, blockHeights: number[]): Section {
@@ -12,7 +12,7 @@ function buildSection(title: string, blockHeights: number[]): Section {
 }
 
 function listPages(sections: Section[], pageHeight: number) {
-  return paginate(sections, pageHeight).map((page) => String(page).replace(/<\/?section>/g, ""));
+  return paginateSections(sections, pageHeight).map((page) => String(page).replace(/<\/?section>/g, ""));
 }
 
 it("fills a page exactly", () => {
